@@ -9,6 +9,8 @@ export const CENTER: Point = [12, 12];
 export const OUTLINE_WIDTH = 2;
 /** Outlines of a part that shares the view box with another part. */
 export const PART_WIDTH = 1.7;
+/** Captions, cables and other secondary lines. */
+export const FINE_WIDTH = 1.5;
 /** Small features, and the minimum that stays legible at 44 px. */
 export const DETAIL_WIDTH = 1.3;
 

@@ -1,42 +1,51 @@
-import * as mdi from '@mdi/js';
 import type { Artwork } from '../../../src/types/artwork';
-export const symbols: Record<string, Artwork> = {
-  'oil-pressure': [{ d: mdi.mdiOil }],
-  'oil-level': [{ d: mdi.mdiOilLevel }],
-  'coolant-hot': [{ d: mdi.mdiCoolantTemperature }],
-  'coolant-cold': [{ d: mdi.mdiCoolantTemperature }],
-  'coolant-level': [{ d: mdi.mdiCarCoolantLevel }],
-  'battery-charge': [{ d: mdi.mdiCarBattery }],
-  'check-engine': [{ d: mdi.mdiEngineOutline }],
-  'master-warning': [{ d: mdi.mdiAlertOutline }],
-  'message-waiting': [{ d: mdi.mdiInformationOutline }],
-  'service-due': [{ d: mdi.mdiWrench }],
-  'low-fuel': [{ d: mdi.mdiGasStation }],
-  'brake-system': [{ d: mdi.mdiCarBrakeAlert }],
-  'brake-fluid': [{ d: mdi.mdiCarBrakeFluidLevel }],
-  'parking-brake': [{ d: mdi.mdiCarBrakeParking }],
-  'brake-pad-wear': [{ d: mdi.mdiCarBrakeWornLinings }],
-  'brake-hot': [{ d: mdi.mdiCarBrakeTemperature }],
-  abs: [{ d: mdi.mdiCarBrakeAbs }],
-  airbag: [{ d: mdi.mdiAirbag }],
-  'seat-belt': [{ d: mdi.mdiSeatbelt }],
-  'stability-control': [{ d: mdi.mdiCarTractionControl }],
-  'tyre-pressure': [{ d: mdi.mdiCarTireAlert }],
-  'key-not-detected': [{ d: mdi.mdiKeyAlert }],
-  'key-detected': [{ d: mdi.mdiKey }],
-  'washer-fluid': [{ d: mdi.mdiWiperWash }],
-  'front-demister': [{ d: mdi.mdiCarDefrostFront }],
-  'rear-demister': [{ d: mdi.mdiCarDefrostRear }],
-  'frost-warning': [{ d: mdi.mdiSnowflake }],
-  'high-beam': [{ d: mdi.mdiCarLightHigh }],
-  'low-beam': [{ d: mdi.mdiCarLightDimmed }],
-  'position-lamps': [{ d: mdi.mdiCarParkingLights }],
-  'headlamp-fault': [{ d: mdi.mdiCarLightAlert }],
-  'hazard-lights': [{ d: mdi.mdiHazardLights }],
-  'cruise-control': [{ d: mdi.mdiCarCruiseControl }],
-  'idle-stop': [{ d: mdi.mdiRefreshAuto }],
-  'eco-mode': [{ d: mdi.mdiLeaf }],
-  'regen-limited': [{ d: mdi.mdiCarBrakeAlert }],
-  'ev-charging': [{ d: mdi.mdiPowerPlugBattery }],
-  'ev-insulation-fault': [{ d: mdi.mdiFlashTriangleOutline }],
+import { CENTER } from '../geometry/shapes';
+import { positionArtwork } from '../geometry/transform';
+import { bodySymbols } from './body';
+import { brakeSymbols } from './brakes';
+import { chassisSymbols } from './chassis';
+import { cngSymbols } from './cng';
+import { dieselSymbols } from './diesel';
+import { driveModeSymbols } from './driveModes';
+import { driverAssistanceSymbols } from './driverAssistance';
+import { drivetrainSymbols } from './drivetrain';
+import { electricSymbols } from './electric';
+import { emergencySymbols } from './emergencies';
+import { engineSymbols } from './engine';
+import { fuelSymbols } from './fuel';
+import { generalSymbols } from './general';
+import { hybridSymbols } from './hybrid';
+import { lightingSymbols } from './lighting';
+import { restraintSymbols } from './restraints';
+import { securitySymbols } from './security';
+import { speedSymbols } from './speed';
+import { steeringSymbols } from './steering';
+import { visibilitySymbols } from './visibility';
+
+const drawings: Record<string, Artwork> = {
+  ...engineSymbols,
+  ...generalSymbols,
+  ...fuelSymbols,
+  ...brakeSymbols,
+  ...restraintSymbols,
+  ...bodySymbols,
+  ...steeringSymbols,
+  ...chassisSymbols,
+  ...drivetrainSymbols,
+  ...securitySymbols,
+  ...visibilitySymbols,
+  ...lightingSymbols,
+  ...speedSymbols,
+  ...driverAssistanceSymbols,
+  ...driveModeSymbols,
+  ...dieselSymbols,
+  ...cngSymbols,
+  ...hybridSymbols,
+  ...electricSymbols,
+  ...emergencySymbols,
 };
+
+/** Every drawing, with its bounding box centered in the view box. */
+export const symbols: Record<string, Artwork> = Object.fromEntries(
+  Object.entries(drawings).map(([id, artwork]) => [id, positionArtwork(artwork, CENTER)]),
+);
