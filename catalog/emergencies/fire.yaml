@@ -8,7 +8,7 @@ summary:
   hi: रुकें, गाड़ी बंद करें और सबको बाहर निकालें। फिर 112 पर फ़ोन करें।
 never:
   en: Never open a smoking bonnet or go back for your things.
-  hi: धुआँ देता बोनट कभी न खोलें, न सामान लेने वापस जाएँ।
+  hi: बोनट से धुआँ निकल रहा हो तो उसे कभी न खोलें, न सामान लेने वापस जाएँ।
 steps:
   - en: Stop at the roadside at once. Unlock the doors, put on the handbrake, switch off and get everyone out.
     hi: तुरंत किनारे रुकें। दरवाज़े अनलॉक करें, हैंडब्रेक लगाएँ, गाड़ी बंद करें और सबको बाहर निकालें।

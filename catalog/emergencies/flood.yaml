@@ -10,10 +10,10 @@ never:
   en: Never restart or push-start a flooded engine. One try can destroy it.
   hi: पानी में बंद हुआ इंजन सेल्फ़ या धक्के से कभी स्टार्ट न करें। एक कोशिश में ही वह बर्बाद हो सकता है।
 steps:
-  - en: Do not restart the engine. Undo the seat belts, open the windows and unlock the doors now, before the power fails.
-    hi: इंजन दोबारा स्टार्ट न करें। गाड़ी की बिजली जाने से पहले, अभी सीट बेल्ट खोलें, शीशे नीचे करें और दरवाज़े अनलॉक करें।
-  - en: Water rising or coming in? Get everyone out at once, children first. If a door will not open, use a window, or break a side window at its corner.
-    hi: पानी बढ़ रहा है या अंदर आ रहा है? सबको तुरंत निकालें, पहले बच्चों को। दरवाज़ा न खुले तो खिड़की से निकलें, या साइड का शीशा कोने से तोड़ें।
+  - en: 'Do not restart the engine. Undo the seat belts, open the windows and unlock the doors now, before the power fails. Then switch off: some cars restart by themselves.'
+    hi: 'इंजन दोबारा स्टार्ट न करें। गाड़ी की बिजली जाने से पहले, अभी सीट बेल्ट खोलें, शीशे नीचे करें और दरवाज़े अनलॉक करें। फिर इग्निशन बंद करें: कुछ गाड़ियाँ अपने आप स्टार्ट हो जाती हैं।'
+  - en: Water rising or coming in? Get everyone out now, children first. In deep water, or if a door is stuck, use a side window. If it will not open, hit its corner with a hard, pointed thing.
+    hi: पानी बढ़ रहा है या अंदर आ रहा है? सबको तुरंत निकालें, पहले बच्चों को। पानी गहरा हो या दरवाज़ा न खुले, तो साइड की खिड़की से निकलें। शीशा न खुले तो उसके कोने पर सख्त, नुकीली चीज़ मारें।
   - en: In deep or fast water, climb onto the car's roof. In shallow, still water, switch off and walk to high ground, away from electric poles, wires and open drains.
     hi: पानी गहरा या तेज़ हो तो गाड़ी की छत पर चढ़ें। पानी कम और ठहरा हो तो गाड़ी बंद करके ऊँची जगह जाएँ, बिजली के खंभों, तारों और खुले नालों से बचते हुए।
   - en: Once you are out, call 112 if the water is rising or anyone is stranded or hurt. If you cannot get out, call at once.
@@ -29,8 +29,8 @@ ev:
   steps:
     - en: Do not restart the car. Undo the seat belts, open the windows and unlock the doors now, before the power fails.
       hi: गाड़ी दोबारा स्टार्ट न करें। गाड़ी की बिजली जाने से पहले, अभी सीट बेल्ट खोलें, शीशे नीचे करें और दरवाज़े अनलॉक करें।
-    - en: Water rising or coming in? Get everyone out at once, children first. If a door will not open, use a window, or break a side window at its corner.
-      hi: पानी बढ़ रहा है या अंदर आ रहा है? सबको तुरंत निकालें, पहले बच्चों को। दरवाज़ा न खुले तो खिड़की से निकलें, या साइड का शीशा कोने से तोड़ें।
+    - en: Water rising or coming in? Get everyone out now, children first. In deep water, or if a door is stuck, use a side window. If it will not open, hit its corner with a hard, pointed thing.
+      hi: पानी बढ़ रहा है या अंदर आ रहा है? सबको तुरंत निकालें, पहले बच्चों को। पानी गहरा हो या दरवाज़ा न खुले, तो साइड की खिड़की से निकलें। शीशा न खुले तो उसके कोने पर सख्त, नुकीली चीज़ मारें।
     - en: In deep or fast water, climb onto the car's roof. In shallow, still water, switch off and walk to high ground, away from electric poles, wires and open drains.
       hi: पानी गहरा या तेज़ हो तो गाड़ी की छत पर चढ़ें। पानी कम और ठहरा हो तो गाड़ी बंद करके ऊँची जगह जाएँ, बिजली के खंभों, तारों और खुले नालों से बचते हुए।
     - en: Once out, call 112 if the water is rising, anyone is stranded or hurt, or the car smokes or hisses. Say that it is electric. If you cannot get out, call at once.

@@ -16,8 +16,8 @@ steps:
     hi: गाड़ी के पास किसी को बीड़ी-सिगरेट या माचिस न जलाने दें, न कोई स्विच दबाने या फ़ोन चलाने दें। चाबी का रिमोट न दबाएँ।
   - en: Go far away, into open air and clear of traffic. Stay out of basements and away from drains, where LPG collects.
     hi: ट्रैफ़िक से हटकर, काफ़ी दूर खुली हवा में जाएँ। बेसमेंट और नालियों से दूर रहें, वहाँ LPG जमा हो जाती है।
-  - en: From there, call 112 if the smell is strong or lasts, you hear hissing, anyone feels dizzy, or the car is indoors.
-    hi: गंध तेज़ हो या बनी रहे, सूँ-सूँ की आवाज़ आए, किसी को चक्कर आए, या गाड़ी बंद जगह में हो, तो वहीं से 112 पर फ़ोन करें।
+  - en: From far away, call 112 if the smell is strong or lasts, you hear hissing, anyone feels dizzy, or the car is indoors.
+    hi: गंध तेज़ हो या बनी रहे, सूँ-सूँ की आवाज़ आए, किसी को चक्कर आए, या गाड़ी किसी बंद जगह में खड़ी हो, तो गाड़ी से काफ़ी दूर जाकर 112 पर फ़ोन करें।
   - en: "Only if the smell has faded, nothing hisses and you know the cylinder's valve: turn it clockwise to shut it. Escaping gas can freeze your skin."
     hi: गंध जा चुकी हो, सूँ-सूँ न हो और आप सिलेंडर का वाल्व पहचानते हों, तभी उसे घड़ी की दिशा में घुमाकर बंद करें। निकलती गैस की ठंड से चमड़ी जल सकती है।
   - en: Call the roadside helpline for a tow. Have an authorised gas-kit workshop find and repair the leak before anyone drives.

@@ -75,14 +75,14 @@ states:
       hi: दोनों बत्तियाँ जल रही हों तो गाड़ी कभी न चलाएँ, चाहे ब्रेक ठीक लगें।
     meaning:
       en: ABS and the system that shares braking between front and rear (EBD) may both have failed. The rear wheels can lock without warning. Brake fluid may also be low.
-      hi: ABS और आगे-पीछे ब्रेक का ज़ोर बाँटने वाला सिस्टम (EBD), दोनों फ़ेल हो सकते हैं। पिछले पहिये अचानक जाम हो सकते हैं। ब्रेक फ़्लूइड भी कम हो सकता है।
+      hi: हो सकता है ABS और आगे-पीछे ब्रेक का ज़ोर बाँटने वाला सिस्टम (EBD), दोनों फ़ेल हो गए हों। पिछले पहिये अचानक जाम हो सकते हैं। ब्रेक फ़्लूइड भी कम हो सकता है।
     steps:
       - en: Turn on the hazard lights and apply the handbrake. Get passengers out on the side away from traffic.
         hi: हैज़र्ड लाइट चालू करें और हैंडब्रेक लगाएँ। सवारियों को उस तरफ़ से उतारें जिधर ट्रैफ़िक न हो।
-      - en: Was the handbrake partly on as you drove? Restart, foot on the brake, and take the handbrake off. If only ABS stays lit and the pedal is firm, drive gently to a workshop.
-        hi: चलते समय हैंडब्रेक थोड़ा लगा रह गया था? पैर ब्रेक पर रखकर स्टार्ट करें और हैंडब्रेक पूरा हटाएँ। सिर्फ़ ABS जलती रहे और पेडल टाइट हो तो आराम से चलाकर वर्कशॉप जाएँ।
-      - en: If both stay lit, leave the car off. If it is safe, see whether the brake fluid under the bonnet is below MIN, and look for wet patches near the wheels.
-        hi: दोनों जलती रहें तो गाड़ी बंद रखें। सुरक्षित हो तो देखें कि बोनट के नीचे ब्रेक फ़्लूइड MIN से कम तो नहीं, और पहियों के पास गीलापन देखें।
+      - en: Was the handbrake partly on as you drove? Restart in P or neutral, foot on the brake, and take the handbrake off. If only ABS stays lit and the pedal is firm, drive gently to a workshop.
+        hi: चलते समय हैंडब्रेक थोड़ा लगा रह गया था? पैर ब्रेक पर रखकर P या न्यूट्रल में स्टार्ट करें और हैंडब्रेक पूरा हटाएँ। सिर्फ़ ABS जलती रहे और पेडल टाइट हो तो आराम से चलाकर वर्कशॉप जाएँ।
+      - en: Otherwise keep the handbrake on and the car switched off. If it is safe, see whether the brake fluid under the bonnet is below MIN, and look for wet patches near the wheels.
+        hi: वरना हैंडब्रेक लगाकर गाड़ी बंद रखें। सुरक्षित हो तो देखें कि बोनट के नीचे ब्रेक फ़्लूइड MIN से कम तो नहीं, और पहियों के पास गीलापन देखें।
       - en: 'Call the roadside helpline for a tow truck, and wait well clear of the road. Do not accept a rope tow: it needs working brakes.'
         hi: 'रोडसाइड हेल्पलाइन से टो ट्रक बुलाएँ और सड़क से दूर इंतज़ार करें। रस्सी से टो न कराएँ: उसमें ब्रेक का ठीक होना ज़रूरी है।'
       - en: Tell the workshop that both lamps lit together, and whether the speedometer or steering changed too. Lamps that clear on a restart are not repaired.

@@ -34,7 +34,7 @@ states:
         hi: स्टीयरिंग पर दूरी वाले बटन से ज़्यादा दूरी चुनें।
       - en: Switch it off in city traffic, heavy rain and fog, on ghat roads, and before toll plazas.
         hi: शहर के ट्रैफ़िक, तेज़ बारिश, कोहरे, घाट की सड़कों पर और टोल प्लाज़ा से पहले इसे बंद कर दें।
-      - en: If the symbol turns amber, it is no longer keeping the gap. Control the speed yourself at once.
+      - en: If the symbol turns yellow, it is no longer keeping the gap. Control the speed yourself at once.
         hi: निशान पीला हो जाए, तो यह अब दूरी नहीं रख रहा। रफ़्तार तुरंत खुद सँभालें।
   - id: adaptive-cruise-fault
     severity: caution
@@ -43,10 +43,10 @@ states:
       en: Smart cruise fault
       hi: अडैप्टिव क्रूज़ खराब
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber, or with !
+      en: Yellow, or with !
       hi: पीली, या ! के साथ
     stateKeywords: [fault, malfunction, check, not working, unavailable, खराब, kharab]
     summary:
@@ -63,10 +63,10 @@ states:
         hi: क्रूज़ बंद करें और पेडल से गाड़ी चलाएँ।
       - en: At a safe place, switch the car off. Wipe the radar cover in the front grille or bumper, and the top of the windscreen.
         hi: सुरक्षित जगह गाड़ी बंद करें। आगे की ग्रिल या बंपर में लगा रडार का कवर और आगे के शीशे का ऊपरी हिस्सा पोंछें।
-      - en: In heavy rain or fog, leave it off. Try it again only when the weather has cleared and the amber lamp is out.
-        hi: तेज़ बारिश या कोहरे में इसे बंद रहने दें। मौसम साफ़ होने और पीली बत्ती बुझने पर ही दोबारा चलाएँ।
+      - en: In heavy rain or fog, leave it off. Try it again only when the weather has cleared and the yellow lamp is out.
+        hi: तेज़ बारिश या कोहरे में इसे बंद रहने दें। मौसम साफ़ होने और पीली बत्ती बुझने पर ही इसे दोबारा चालू करें।
       - en: If it stays or keeps returning, ask the workshop to check the radar and its alignment within a week. Even a small bumper knock can shift it.
-        hi: बत्ती जलती रहे या बार-बार आए, तो एक हफ़्ते के अंदर वर्कशॉप में रडार और उसकी सीध की जाँच कराएँ। बंपर की हल्की टक्कर से भी वह खिसक सकता है।
+        hi: बत्ती जलती रहे या बार-बार आए, तो एक हफ़्ते के अंदर वर्कशॉप में रडार और उसके अलाइनमेंट की जाँच कराएँ। बंपर की हल्की टक्कर से भी वह खिसक सकता है।
 keywords:
   names:
     [

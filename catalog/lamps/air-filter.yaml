@@ -21,12 +21,12 @@ states:
       hi: एयर फ़िल्टर निकालकर गाड़ी कभी न चलाएँ। धूल से इंजन घिस जाता है।
     meaning:
       en: The engine is not getting enough air through its filter. Dusty roads, leaves or a rat nest can block it. A filter soaked in flood water can mean that water is reaching the engine.
-      hi: इंजन को फ़िल्टर से पूरी हवा नहीं मिल रही। धूल भरी सड़कों, पत्तों या चूहे के घोंसले से यह जाम हो सकता है। फ़िल्टर भरे पानी में भीगा हो, तो हो सकता है पानी इंजन तक जा रहा हो।
+      hi: इंजन को फ़िल्टर से पूरी हवा नहीं मिल रही। धूल भरी सड़कों, पत्तों या चूहे के घोंसले से यह जाम हो सकता है। फ़िल्टर सड़क पर भरे पानी में भीगा हो, तो हो सकता है पानी इंजन तक जा रहा हो।
     steps:
       - en: If it lit after deep water, switch off once you are clear of the water. Do not restart. Call the roadside helpline.
         hi: बत्ती गहरे पानी के बाद जली हो, तो पानी से बाहर आते ही इंजन बंद करें। दोबारा स्टार्ट न करें। रोडसाइड हेल्पलाइन को फ़ोन करें।
       - en: Otherwise drive on with a light foot, and stay back from the dust of trucks.
-        hi: वरना एक्सेलरेटर हल्का रखकर चलते रहें, और ट्रकों की धूल से पीछे रहें।
+        hi: वरना एक्सेलरेटर हल्का रखकर चलते रहें, और ट्रकों की धूल से दूर रहें।
       - en: Ask a workshop to check the engine air filter and its pipe, and to replace a wet or choked filter. This is not the AC filter.
         hi: वर्कशॉप में इंजन का एयर फ़िल्टर और उसका पाइप दिखवाएँ, और गीला या जाम फ़िल्टर बदलवाएँ। यह AC वाला फ़िल्टर नहीं है।
 keywords:

@@ -17,10 +17,10 @@ states:
       en: you smell burning wires, water has come into the cabin, or the car has just been in a crash.
       hi: तार जलने की बू आए, गाड़ी के अंदर पानी भर गया हो, या अभी-अभी टक्कर हुई हो।
     never:
-      en: Never touch the yellow airbag plugs or let anyone bypass the lamp. An airbag can fire.
+      en: Never touch the yellow airbag plugs or let anyone bypass the lamp. An airbag can burst open.
       hi: एयरबैग के पीले प्लग कभी न छेड़ें, न किसी से बत्ती बायपास कराएँ। एयरबैग अचानक खुल सकता है।
     meaning:
-      en: A few seconds at start-up is normal. If it stays lit, flashes or lights as you drive, the airbags or the seat belt tighteners have a fault. They may not work in a crash or, rarely, may fire without one.
+      en: A few seconds at start-up is normal. If it stays lit, flashes or lights as you drive, the airbags or the seat belt tighteners have a fault. They may not work in a crash or, rarely, may go off without one.
       hi: स्टार्ट करने पर कुछ सेकंड जलना ठीक है। जलती रहे, जले-बुझे या चलते में जले, तो एयरबैग या सीट बेल्ट कसने वाले सिस्टम में खराबी है। हो सकता है वे टक्कर में काम न करें या, कभी-कभार, बिना टक्कर चल जाएँ।
     steps:
       - en: Fasten every seat belt and seat children in the back. Sit upright, and not close to the steering wheel.

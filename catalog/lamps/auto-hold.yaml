@@ -34,7 +34,7 @@ states:
         hi: गाड़ी पूरी रोकें, और पैर तभी हटाएँ जब बत्ती दिखाए कि गाड़ी होल्ड हो गई है।
       - en: Switch it off with its button for tight parking or an automatic car wash.
         hi: तंग जगह में पार्किंग या ऑटोमैटिक कार वॉश के लिए इसे बटन से बंद कर दें।
-      - en: If it flashes, or stays amber as you drive, it has a fault. Use the foot brake and get it checked today.
+      - en: If it flashes, or stays yellow as you drive, it has a fault. Use the foot brake and get it checked today.
         hi: बत्ती जले-बुझे, या चलते समय पीली रहे, तो इसमें खराबी है। पैर का ब्रेक इस्तेमाल करें और आज ही जाँच कराएँ।
   - id: auto-hold-fault
     severity: caution
@@ -43,10 +43,10 @@ states:
       en: Auto hold fault
       hi: ऑटो होल्ड खराब
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber, or flashing
+      en: Yellow, or flashing
       hi: पीली, या जल-बुझ रही है
     stateKeywords:
       [flashing, blinking, fault, failure, malfunction, not working, rolls, खराब, kharab]
@@ -57,7 +57,7 @@ states:
       en: the brakes do not let go, the pedal feels soft, or the red (!) is lit with the parking brake off.
       hi: ब्रेक न छूटें, पेडल नरम लगे, या पार्किंग ब्रेक हटा होने पर भी लाल (!) जले।
     meaning:
-      en: Auto hold has a fault, so the car may roll when you lift your foot. In Toyota-built cars, a steady amber HOLD that shows only while the car is held is normal.
+      en: Auto hold has a fault, so the car may roll when you lift your foot. In Toyota-built cars, a steady yellow HOLD that shows only while the car is held is normal.
       hi: ऑटो होल्ड में खराबी है, इसलिए पैर हटाने पर गाड़ी लुढ़क सकती है। Toyota की बनाई गाड़ियों में पीला HOLD सिर्फ़ गाड़ी होल्ड रहने तक लगातार जले, तो वह ठीक है।
     steps:
       - en: Press the brake pedal and switch auto hold off with its button.

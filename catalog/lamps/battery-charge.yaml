@@ -19,8 +19,8 @@ states:
       en: 12V battery not charging
       hi: 12V बैटरी चार्ज नहीं
     summary:
-      en: The battery is running down. The engine could stop without warning.
-      hi: बैटरी उतर रही है। इंजन अचानक बंद हो सकता है।
+      en: Do not drive on. The battery is running down and the engine could stop.
+      hi: आगे न चलाएँ। बैटरी उतर रही है और इंजन बंद हो सकता है।
     never:
       en: Never touch the belt with the engine on, or drive with it broken.
       hi: इंजन चालू हो तो बेल्ट कभी न छुएँ, और बेल्ट टूटी हो तो गाड़ी कभी न चलाएँ।
@@ -28,20 +28,20 @@ states:
       en: The battery is not being charged. The alternator, which charges it, or its belt may have failed. A broken belt can also overheat the engine. The lamp is normal only before you start.
       hi: बैटरी चार्ज नहीं हो रही। उसे चार्ज करने वाला अल्टरनेटर या उसकी बेल्ट खराब हो सकती है। बेल्ट टूटने से इंजन ओवरहीट भी हो सकता है। यह बत्ती सिर्फ़ स्टार्ट से पहले जले तो ठीक है।
     steps:
-      - en: Switch on the hazard lights. Switch off the AC, music and chargers. Get out on the side away from traffic.
-        hi: हैज़र्ड लाइट जलाएँ। AC, म्यूज़िक और चार्जर बंद करें। जिस तरफ़ ट्रैफ़िक न हो, उधर से उतरें।
-      - en: With the engine off, look at the rubber belt on its side. If it is broken, loose or missing, or you smell burning, call the roadside helpline for a tow.
-        hi: इंजन बंद रखकर उसकी साइड में लगी रबर की बेल्ट देखें। वह टूटी, ढीली या गायब हो, या जलने की गंध आए, तो टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Belt fine? Restart and drive only to a workshop close by. Stop if the steering gets heavy or more lamps light. At night, in rain, on a ghat road or if unsure, get a tow instead.
-        hi: बेल्ट ठीक है? स्टार्ट करके सिर्फ़ पास की वर्कशॉप तक जाएँ। स्टीयरिंग भारी हो या और बत्तियाँ जलें तो रुकें। रात, बारिश, घाट की सड़क या शक हो, तो चलाने के बजाय टो कराएँ।
-      - en: Will not start? Ask the roadside helpline for a jump start. Do not jump start if the battery is swollen or leaking, or you smell gas or fuel.
-        hi: स्टार्ट नहीं हो रही? रोडसाइड हेल्पलाइन से जंप स्टार्ट कराएँ। बैटरी फूली हो या रिस रही हो, या गैस या पेट्रोल-डीज़ल की गंध आए, तो जंप स्टार्ट न करें।
+      - en: Switch on the hazard lights. Switch off the AC, music and chargers. Get out on the side away from traffic. If you see smoke, keep the bonnet shut, move far away and call 112.
+        hi: हैज़र्ड लाइट जलाएँ। AC, म्यूज़िक और चार्जर बंद करें। जिस तरफ़ ट्रैफ़िक न हो, उधर से उतरें। धुआँ दिखे तो बोनट बंद रखें, काफ़ी दूर जाएँ और 112 पर फ़ोन करें।
+      - en: 'If it is safe, see whether the rubber belt beside the engine is broken or loose. Some hybrids have none. Touch nothing: parts are hot, and the fan can start by itself.'
+        hi: 'सुरक्षित हो तो देखें कि इंजन की साइड में लगी रबर की बेल्ट टूटी या ढीली तो नहीं। कुछ हाइब्रिड गाड़ियों में यह नहीं होती। कुछ न छुएँ: पुर्ज़े गरम हैं, और पंखा अपने आप चल सकता है।'
+      - en: Call the roadside helpline for a mechanic or a tow. Tell them about the belt and any burning smell. Do not drive with this lamp lit, even if the belt looks fine.
+        hi: मैकेनिक या टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें। बेल्ट का हाल बताएँ, और जलने की गंध हो तो वह भी। यह बत्ती जली हो तो गाड़ी न चलाएँ, चाहे बेल्ट ठीक दिखे।
+      - en: Will not start? Ask them about a jump start, but it does not repair the charging. Do not jump start if the battery is swollen or leaking, or you smell gas, fuel or burning.
+        hi: स्टार्ट नहीं हो रही? उनसे जंप स्टार्ट के लिए पूछें, पर उससे चार्जिंग ठीक नहीं होती। बैटरी फूली हो या रिस रही हो, या गैस, पेट्रोल-डीज़ल या जलने की गंध आए, तो जंप स्टार्ट न करें।
       - en: Have the alternator, belt and wiring tested today, before you buy a battery. A lamp that goes out on a restart does not mean the fault is repaired.
         hi: नई बैटरी लेने से पहले आज ही अल्टरनेटर, बेल्ट और वायरिंग की जाँच कराएँ। दोबारा स्टार्ट करने पर बत्ती बुझने का मतलब यह नहीं कि खराबी ठीक हो गई।
     ev:
       summary:
-        en: The small 12V battery is running down. The car could shut down.
-        hi: छोटी 12V बैटरी उतर रही है। गाड़ी बंद हो सकती है।
+        en: Do not drive on. The 12V battery is running down and the car could shut down.
+        hi: आगे न चलाएँ। 12V बैटरी उतर रही है और गाड़ी बंद हो सकती है।
       never:
         en: Never touch the orange cables. They carry high voltage.
         hi: नारंगी तार कभी न छुएँ। उनमें हाई वोल्टेज होता है।

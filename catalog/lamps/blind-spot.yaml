@@ -24,12 +24,12 @@ states:
       en: A vehicle may be beside you. Stay in your lane until it has passed.
       hi: बगल में कोई गाड़ी हो सकती है। उसके निकलने तक अपनी लेन में रहें।
     meaning:
-      en: Amber in a side mirror means a vehicle is where the mirror cannot show it. It flashes or beeps if you signal towards that side. Green on the dashboard only means the system is on.
+      en: Yellow in a side mirror means a vehicle is where the mirror cannot show it. It flashes or beeps if you signal towards that side. Green on the dashboard only means the system is on.
       hi: साइड मिरर में पीली बत्ती का मतलब है कि कोई गाड़ी ऐसी जगह है जो मिरर में नहीं दिखती। उस तरफ़ का इंडिकेटर देने पर यह जलती-बुझती है या बीप करती है। मीटर में हरी बत्ती का मतलब बस इतना है कि सिस्टम चालू है।
     steps:
       - en: Check the mirror and glance over your shoulder before changing lanes. The sensors can miss bikes and cycles.
         hi: लेन बदलने से पहले मिरर देखें और एक नज़र गर्दन घुमाकर भी देखें। बाइक और साइकिल सेंसर से छूट सकती हैं।
-      - en: If it stays amber on an empty road, or shows OFF or a fault message, the system is not working. Choose that answer above.
+      - en: If it stays yellow on an empty road, or shows OFF or a fault message, the system is not working. Choose that answer above.
         hi: खाली सड़क पर भी पीली जलती रहे, या OFF या खराबी का मैसेज दिखे, तो सिस्टम काम नहीं कर रहा। ऊपर वही जवाब चुनें।
   - id: blind-spot-fault
     severity: caution
@@ -38,10 +38,10 @@ states:
       en: Blind spot fault
       hi: ब्लाइंड स्पॉट में खराबी
     badge:
-      en: stays amber
+      en: stays yellow
       hi: लगातार पीली
     answer:
-      en: No, it stays amber
+      en: No, it stays yellow
       hi: नहीं, पीली जलती रहती है
     stateKeywords: [stays on, off, fault, check, unavailable, बंद, खराब, band, kharab]
     summary:

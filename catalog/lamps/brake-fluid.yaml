@@ -20,12 +20,12 @@ states:
       hi: इस डिब्बी में सही ब्रेक फ़्लूइड के सिवा कभी कुछ न डालें, पानी भी नहीं।
     meaning:
       en: The fluid that works the brakes is low, from a leak or worn pads. With a leak, the brakes can fail at any press of the pedal.
-      hi: ब्रेक जिस फ़्लूइड से लगते हैं, वह लीक या घिसे पैड की वजह से कम है। लीक हो तो ब्रेक किसी भी बार पेडल दबाने पर फ़ेल हो सकते हैं।
+      hi: ब्रेक जिस फ़्लूइड से लगते हैं, वह लीक या घिसे पैड की वजह से कम है। लीक हो तो पेडल दबाने पर ब्रेक कभी भी फ़ेल हो सकते हैं।
     steps:
       - en: Turn on the hazard lights, apply the handbrake and select P or first gear. Move everyone well away from traffic.
         hi: हैज़र्ड लाइट चालू करें, हैंडब्रेक लगाएँ और गाड़ी P या पहले गियर में डालें। सबको ट्रैफ़िक से दूर ले जाएँ।
-      - en: If it is safe, open the bonnet. Read the level on the small see-through tank, usually at the back, without opening its cap. Keep clear of hot parts.
-        hi: सुरक्षित हो तो बोनट खोलें। अक्सर पीछे की तरफ़ लगी छोटी पारदर्शी डिब्बी में, ढक्कन खोले बिना लेवल देखें। गरम हिस्सों से दूर रहें।
+      - en: If it is safe, open the bonnet. Read the level on the small see-through tank, usually near the windscreen, without opening its cap. Keep clear of hot parts.
+        hi: सुरक्षित हो तो बोनट खोलें। छोटी पारदर्शी डिब्बी में ढक्कन खोले बिना लेवल देखें। वह अक्सर आगे के शीशे के पास होती है। गरम हिस्सों से दूर रहें।
       - en: 'Look for wet patches under the car and near each wheel. Do not touch the fluid: it harms skin and eyes.'
         hi: 'गाड़ी के नीचे और हर पहिये के पास गीलापन देखें। फ़्लूइड न छुएँ: उससे त्वचा और आँखों को नुकसान होता है।'
       - en: Call the roadside helpline for a tow truck, not a rope tow. Topping up may put the lamp out, but it does not stop a leak.

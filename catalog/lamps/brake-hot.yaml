@@ -13,7 +13,7 @@ states:
       en: Brakes too hot
       hi: ब्रेक बहुत गरम
     summary:
-      en: Shift to a lower gear and stop at the first safe spot, off dry grass.
+      en: Shift to a lower gear and stop at the first safe spot, away from dry grass.
       hi: छोटा गियर लगाएँ और सूखी घास से दूर, पहली सुरक्षित जगह पर रुकें।
     never:
       en: Never touch hot brakes or pour water on them. Never roll downhill in neutral.
@@ -34,7 +34,7 @@ states:
         hi: ब्रेक ठीक लगें तो छोटे गियर में धीरे चलें, और पैर पेडल पर टिकाए न रखें। आज ही पैड और ब्रेक फ़्लूइड जँचवाएँ।
     ev:
       summary:
-        en: Slow down now and stop at the first safe spot, off dry grass.
+        en: Slow down now and stop at the first safe spot, away from dry grass.
         hi: अभी रफ़्तार घटाएँ और सूखी घास से दूर, पहली सुरक्षित जगह पर रुकें।
       steps:
         - en: Turn on the hazard lights. Select P or first gear and apply the handbrake. Hot brakes may not hold on a slope, so stand beside the car and wedge a stone under a tyre.

@@ -14,7 +14,7 @@ lookAlikes:
     regen-limited,
   ]
 question:
-  en: Red or amber? If red, is the handbrake on?
+  en: Red or yellow? If red, is the handbrake on?
   hi: लाल है या पीली? लाल है तो क्या हैंडब्रेक लगा है?
 states:
   - id: brake-system-handbrake
@@ -59,10 +59,10 @@ states:
       en: Check brakes
       hi: ब्रेक जँचवाएँ
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber or yellow
+      en: Yellow or orange
       hi: पीली या नारंगी
     stateKeywords: [hybrid brake, regenerative brake, electronic brake]
     summary:
@@ -72,8 +72,8 @@ states:
       en: the red (!) is lit with the handbrake off, or the pedal feels soft, sinks or turns very hard.
       hi: हैंडब्रेक हटा होने पर भी लाल (!) जले, या पेडल नरम लगे, धँसे या बहुत सख़्त हो जाए।
     meaning:
-      en: "An electric part of the brakes has a fault: the parking brake, the hill hold, or the braking that charges a hybrid or electric car's battery. The foot brake should still work, but may feel different."
-      hi: 'ब्रेक के किसी बिजली वाले हिस्से में खराबी है: पार्किंग ब्रेक, हिल होल्ड, या हाइब्रिड और इलेक्ट्रिक गाड़ी की बैटरी चार्ज करने वाली ब्रेकिंग। पैर का ब्रेक काम करना चाहिए, पर अलग लग सकता है।'
+      en: "An electric part of the brakes has a fault: the parking brake, the hill hold, or the braking that charges a hybrid or electric car's battery. The foot brake should still work, but may feel different. A yellow ! in a U shape, not a circle, is the tyre lamp: stop and look at the tyres."
+      hi: 'ब्रेक के किसी बिजली वाले हिस्से में खराबी है: पार्किंग ब्रेक, हिल होल्ड, या हाइब्रिड और इलेक्ट्रिक गाड़ी की बैटरी चार्ज करने वाली ब्रेकिंग। पैर का ब्रेक काम करना चाहिए, पर अलग लग सकता है। पीला ! गोले में नहीं, U के आकार में हो, तो वह टायर की बत्ती है: रुककर टायर देखें।'
     steps:
       - en: Slow down. When nobody is close behind, press the brake gently to feel that the car slows as usual.
         hi: रफ़्तार कम करें। पीछे पास में कोई न हो तो हल्का ब्रेक लगाकर देखें कि गाड़ी हमेशा की तरह धीमी हो रही है।
@@ -83,7 +83,7 @@ states:
         hi: अभी वर्कशॉप जाएँ। तेज़ रफ़्तार और पहाड़ी रास्तों से बचें।
       - en: Park on level ground, in P or first gear. The parking brake may not hold.
         hi: गाड़ी समतल जगह पर, P या पहले गियर में खड़ी करें। हो सकता है पार्किंग ब्रेक न पकड़े।
-      - en: Tell the workshop that the lamp was amber, and show a photo of any message. A lamp that clears on a restart is not repaired.
+      - en: Tell the workshop that the lamp was yellow, and show a photo of any message. A lamp that clears on a restart is not repaired.
         hi: वर्कशॉप को बताएँ कि बत्ती पीली थी, और कोई मैसेज आया हो तो उसकी फ़ोटो दिखाएँ। दोबारा स्टार्ट करने पर बत्ती बुझ जाने से खराबी ठीक नहीं होती।
   - id: brake-system
     severity: stop
@@ -134,8 +134,8 @@ states:
         hi: हैज़र्ड लाइट चालू करें। हैंडब्रेक लगाएँ और गाड़ी P या पहले गियर में डालें। सवारियों को उतारकर ट्रैफ़िक से दूर करें।
       - en: Was the handbrake partly on as you drove? Restart in P or neutral, foot on the brake, and take the handbrake off. Go on only if the lamp is out, the pedal firm and nothing smells burnt.
         hi: चलते समय हैंडब्रेक थोड़ा लगा रह गया था? पैर ब्रेक पर रखकर P या न्यूट्रल में स्टार्ट करें और हैंडब्रेक पूरा हटाएँ। आगे तभी बढ़ें जब बत्ती बुझ जाए, पेडल टाइट हो और जलने की बू न आए।
-      - en: Otherwise leave the car off. If it is safe, look at the brake fluid tank under the bonnet and for wet patches near each wheel. Fluid below MIN means a leak or worn pads.
-        hi: वरना गाड़ी बंद रखें। सुरक्षित हो तो बोनट के नीचे ब्रेक फ़्लूइड की डिब्बी और हर पहिये के पास गीलापन देखें। फ़्लूइड MIN से नीचे हो तो लीक है या पैड घिसे हैं।
+      - en: Otherwise keep the handbrake on and the car off. If safe, look at the brake fluid tank under the bonnet and for wet patches near each wheel. Fluid below MIN means a leak or worn pads.
+        hi: वरना हैंडब्रेक लगाकर गाड़ी बंद रखें। सुरक्षित हो तो बोनट के नीचे ब्रेक फ़्लूइड की डिब्बी और हर पहिये के पास गीलापन देखें। फ़्लूइड MIN से नीचे हो तो लीक है या पैड घिसे हैं।
       - en: 'Call the roadside helpline for a tow truck, even if the fluid looks full. Do not accept a rope tow: it needs working brakes.'
         hi: 'फ़्लूइड पूरा दिखे तब भी रोडसाइड हेल्पलाइन से टो ट्रक बुलाएँ। रस्सी से टो न कराएँ: उसमें ब्रेक का ठीक होना ज़रूरी है।'
       - en: Tell the workshop how the pedal felt and what you saw. A lamp that comes and goes on bends, or clears on a restart, is not repaired.

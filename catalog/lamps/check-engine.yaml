@@ -31,10 +31,10 @@ states:
       hi: लगातार
     stateKeywords: [steady, solid, constant, stays on, lagatar, लगातार]
     summary:
-      en: Drive gently. Get it checked today or tomorrow.
-      hi: आराम से चलाएँ। आज या कल जाँच कराएँ।
+      en: Drive gently. Get it checked today.
+      hi: आराम से चलाएँ। आज ही जाँच कराएँ।
     stopIf:
-      en: it flashes, the engine shakes or cuts out, or you smell fuel or burning.
+      en: it flashes, the engine shakes or cuts out, or you smell fuel, gas or burning.
       hi: बत्ती जलने-बुझने लगे, इंजन काँपे या बंद हो जाए, या पेट्रोल-डीज़ल, गैस या जलने की गंध आए।
     meaning:
       en: The car has found a fault in the engine, the exhaust or, on some cars, the automatic gearbox. Common causes are a sensor, bad fuel or wires chewed by rats. It is normal for the lamp to light before you start and then go out.
@@ -46,8 +46,8 @@ states:
         hi: अगली बार रुकें तो इंजन बंद करके टंकी का ढक्कन क्लिक होने तक कसें। कुछ गाड़ियों में ढीले ढक्कन से यह बत्ती जलती है।
       - en: Did it light just after a fill? Check the bill. If the wrong fuel went in, stop, keep the engine off and call the roadside helpline.
         hi: तेल भरवाते ही जली? बिल देखें। पेट्रोल की जगह डीज़ल या डीज़ल की जगह पेट्रोल पड़ा हो, तो रुकें, इंजन बंद रखें और रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Have a workshop read the fault code with a scanner today or tomorrow. Go straight there if the car feels weak.
-        hi: आज या कल वर्कशॉप में स्कैनर से फ़ॉल्ट कोड पढ़वाएँ। गाड़ी में दम कम लगे तो सीधे वहीं जाएँ।
+      - en: Have a workshop read the fault code with a scanner today, as soon as you can. Go straight there if the car feels weak.
+        hi: आज ही, जल्द से जल्द, वर्कशॉप में स्कैनर से फ़ॉल्ट कोड पढ़वाएँ। गाड़ी में दम कम लगे तो सीधे वहीं जाएँ।
       - en: Tell them if it began after a fill, deep water, an empty tank or a switch to CNG, or if rats live where you park.
         hi: बत्ती तेल भरवाने, गहरे पानी से निकलने, टंकी खाली होने या CNG पर डालने के बाद आई हो, या पार्किंग में चूहे हों, तो उन्हें बताएँ।
       - en: Ask them to repair the cause, not just clear the code. Even if the lamp goes out by itself, the fault may still be there.

@@ -25,7 +25,7 @@ states:
       - en: Put on the handbrake firmly, then the hazard lights. If you see smoke, get everyone away and call the roadside helpline, or 112 for fire.
         hi: हैंडब्रेक कसकर लगाएँ, फिर हैज़र्ड लाइट जलाएँ। धुआँ दिखे तो सबको दूर करें और रोडसाइड हेल्पलाइन को फ़ोन करें, आग हो तो 112 पर।
       - en: No smoke? Select neutral or P and start the engine again. Let it idle in the open air, with your foot on the brake and off the clutch pedal.
-        hi: धुआँ नहीं है? गियर न्यूट्रल या P में डालें और इंजन फिर स्टार्ट करें। खुली हवा में बिना रेस दिए चलने दें। पैर ब्रेक पर रखें, क्लच पेडल से हटाकर।
+        hi: धुआँ नहीं है? गियर न्यूट्रल या P में डालें और इंजन फिर स्टार्ट करें। उसे खुली हवा में बिना रेस दिए चालू रहने दें। पैर ब्रेक पर रखें और क्लच पेडल न दबाएँ।
       - en: Wait several minutes at least, until the warning clears and the smell fades. Do not pour water on the clutch or gearbox.
         hi: कम से कम कई मिनट रुकें, जब तक चेतावनी हट न जाए और बदबू कम न हो जाए। क्लच या गियरबॉक्स पर पानी न डालें।
       - en: Move off gently in first gear or D. On a climb, wait on the brake for a good gap, then move in one go.

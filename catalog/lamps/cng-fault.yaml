@@ -23,8 +23,8 @@ states:
       en: The car has found a problem in the CNG system, such as a faulty sensor or valve. On some cars this lamp flashes only because the fuel lid is open. The car can usually go on with petrol.
       hi: गाड़ी को CNG सिस्टम में दिक्कत मिली है, जैसे खराब सेंसर या वाल्व। कुछ गाड़ियों में यह बत्ती सिर्फ़ फ़्यूल का ढक्कन खुला होने से जलती-बुझती है। गाड़ी आम तौर पर पेट्रोल पर चल सकती है।
     steps:
-      - en: Gas smell or hissing? Stop in the open, switch off and get everyone out. Call 112 from far away.
-        hi: गैस की गंध या सूँ-सूँ की आवाज़ है? खुली जगह में रुकें, गाड़ी बंद करें और सबको बाहर निकालें। दूर जाकर 112 पर फ़ोन करें।
+      - en: Gas smell, hissing or a leak message? Stop in the open, switch off and get everyone out. Call 112 from far away.
+        hi: गैस की गंध, सूँ-सूँ की आवाज़ या लीक का मैसेज है? खुली जगह में रुकें, गाड़ी बंद करें और सबको बाहर निकालें। दूर जाकर 112 पर फ़ोन करें।
       - en: If not, press the CNG switch to change to petrol. Check that you have enough petrol.
         hi: ऐसा नहीं है तो CNG स्विच दबाकर गाड़ी पेट्रोल पर करें। देख लें कि पेट्रोल काफ़ी है।
       - en: Just filled up, or the car will not start? Park, switch off and shut the fuel cap and lid firmly. Some cars do not start with the lid open.

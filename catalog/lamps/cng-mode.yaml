@@ -57,8 +57,8 @@ states:
       en: Flashing that goes on after the engine is warm means that the car cannot run on gas. The cylinder may be empty, the fuel lid open, or a CNG part faulty.
       hi: इंजन गरम होने के बाद भी बत्ती जलती-बुझती रहे तो गाड़ी गैस पर नहीं चल पा रही। सिलेंडर खाली, फ़्यूल का ढक्कन खुला या CNG का कोई पुर्ज़ा खराब हो सकता है।
     steps:
-      - en: Gas smell or hissing? Stop in the open, switch off and get everyone out. Call 112 from far away.
-        hi: गैस की गंध या सूँ-सूँ की आवाज़ है? खुली जगह में रुकें, गाड़ी बंद करें और सबको बाहर निकालें। दूर जाकर 112 पर फ़ोन करें।
+      - en: Gas smell, hissing or a leak message? Stop in the open, switch off and get everyone out. Call 112 from far away.
+        hi: गैस की गंध, सूँ-सूँ की आवाज़ या लीक का मैसेज है? खुली जगह में रुकें, गाड़ी बंद करें और सबको बाहर निकालें। दूर जाकर 112 पर फ़ोन करें।
       - en: If not, choose petrol with the CNG switch. Check both gauges, and fill whichever is low.
         hi: ऐसा नहीं है तो CNG स्विच से पेट्रोल चुनें। दोनों मीटर देखें और जो कम हो वह भरवाएँ।
       - en: At a safe place, switch off and check that the fuel lid is fully shut.

@@ -32,8 +32,8 @@ states:
     steps:
       - en: You can drive off without waiting. Avoid racing the engine until the lamp goes out.
         hi: बिना इंतज़ार किए चल सकते हैं। बत्ती बुझने तक इंजन को ज़्यादा रेस न दें।
-      - en: If it flashes, or is still lit after a long drive, have a workshop check it in the next few days.
-        hi: बत्ती जले-बुझे, या लंबा चलने के बाद भी जली रहे, तो अगले कुछ दिनों में वर्कशॉप में दिखाएँ।
+      - en: If it flashes, or is still lit after a long drive, have a workshop check it in a day or two.
+        hi: बत्ती जले-बुझे, या लंबा चलने के बाद भी जली रहे, तो एक-दो दिन में वर्कशॉप में दिखाएँ।
   - id: coolant-cold-fault
     severity: caution
     color: blue
@@ -55,8 +55,8 @@ states:
       en: the thermometer turns red, or you see steam or leaking coolant.
       hi: थर्मामीटर लाल हो जाए, या भाप या कूलेंट का लीक दिखे।
     never:
-      en: Never open the radiator cap after a drive. The engine can be hot while this lamp is lit.
-      hi: गाड़ी चलाने के तुरंत बाद रेडिएटर का ढक्कन कभी न खोलें। यह बत्ती जली हो तब भी इंजन गरम हो सकता है।
+      en: Never open the radiator cap until the engine is fully cold. It can be hot with this lamp lit.
+      hi: इंजन पूरा ठंडा होने से पहले रेडिएटर का ढक्कन कभी न खोलें। यह बत्ती जली हो तब भी इंजन गरम हो सकता है।
     meaning:
       en: A blue or green lamp that flashes, or stays on in a warm engine, points to a fault. It may be the temperature sensor or the thermostat, the valve that controls engine heat. With a bad sensor, the car may not warn you of overheating.
       hi: नीली या हरी बत्ती जले-बुझे, या इंजन गरम होने पर भी जली रहे, तो कोई खराबी है। यह टेंपरेचर सेंसर में हो सकती है या थर्मोस्टैट में, जो इंजन की गरमी संभालने वाला वाल्व है। सेंसर खराब हो तो हो सकता है गाड़ी ओवरहीट की चेतावनी न दे।

@@ -24,12 +24,12 @@ states:
         hi: हैज़र्ड लाइट जलाएँ। सबको लेकर ट्रैफ़िक और बोनट से दूर रुकें। लपटें या काला धुआँ दिखे, तो काफ़ी दूर जाकर 112 पर फ़ोन करें।
       - en: Keep the bonnet shut while you see or hear steam. Let the engine cool fully. Do not pour water over it.
         hi: जब तक भाप दिखे या उसकी आवाज़ आए, बोनट बंद रखें। इंजन पूरा ठंडा होने दें। उस पर पानी न डालें।
-      - en: Once cool, look for a leak, an empty coolant tank or a broken belt. If you find one, call the roadside helpline for a tow. Keep hands off the fan, as it can start by itself.
-        hi: ठंडा होने पर देखें कि कहीं लीक, कूलेंट की टंकी खाली या बेल्ट टूटी तो नहीं। ऐसा हो तो टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें। पंखे से हाथ दूर रखें, वह अपने आप चल सकता है।
+      - en: 'Once cool, look for a leak, an empty coolant tank or a broken belt. Found one? Do not restart: call the roadside helpline for a tow. Keep hands off the fan, as it can start by itself.'
+        hi: ठंडा होने पर देखें कि कहीं लीक, कूलेंट की टंकी खाली या बेल्ट टूटी तो नहीं। ऐसा हो तो स्टार्ट न करें, टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें। पंखे से हाथ दूर रखें, वह अपने आप चल सकता है।
       - en: Coolant only low? With the engine cool, slowly fill the coolant tank to MAX or FULL. Clean water will do in an emergency.
         hi: कूलेंट सिर्फ़ कम है? इंजन ठंडा हो तब कूलेंट की टंकी धीरे-धीरे MAX या FULL तक भरें। मजबूरी में साफ़ पानी चलेगा।
-      - en: Restart only when cool, with enough coolant and no leak or broken belt. Drive gently, AC off, to the nearest workshop. If the lamp is lit or the gauge nears H, stop and get a tow.
-        hi: तभी स्टार्ट करें जब इंजन ठंडा हो, कूलेंट पूरा हो, और न लीक हो न बेल्ट टूटी हो। AC बंद रखकर आराम से सबसे पास की वर्कशॉप जाएँ। बत्ती जले या सुई H के पास जाए, तो रुकें और टो कराएँ।
+      - en: Get a tow unless your manual or the roadside helpline allows a restart. If allowed, drive gently, AC off, to the nearest workshop. If the lamp is lit or the gauge nears H, stop for a tow.
+        hi: मैनुअल या रोडसाइड हेल्पलाइन इजाज़त दे, तभी स्टार्ट करें, वरना टो कराएँ। इजाज़त हो तो AC बंद रखकर आराम से सबसे पास की वर्कशॉप जाएँ। बत्ती जले या सुई H के पास जाए, तो रुकें और टो कराएँ।
 keywords:
   names:
     [

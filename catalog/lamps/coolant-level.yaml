@@ -24,8 +24,8 @@ states:
         hi: हैज़र्ड लाइट जलाएँ और इंजन ठंडा होने तक ट्रैफ़िक से दूर रुकें। जब तक भाप निकले, बोनट बंद रखें।
       - en: Read the level on the side of the see-through coolant tank. Keep hands off the fan, as it can start by itself.
         hi: कूलेंट की टंकी की साइड पर बाहर से ही लेवल देखें। पंखे से हाथ दूर रखें, वह अपने आप चल सकता है।
-      - en: Tank empty, or coloured liquid under the car? Call the roadside helpline for a tow. Clear water dripping from the AC is normal.
-        hi: टंकी खाली है, या गाड़ी के नीचे रंगीन पानी है? टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें। AC से सादा पानी टपकना आम बात है।
+      - en: Tank empty, coloured liquid under the car, or did the engine overheat? Call the roadside helpline for a tow. Clear water dripping from the AC is normal.
+        hi: टंकी खाली है, गाड़ी के नीचे रंगीन पानी है, या इंजन ओवरहीट हुआ था? टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें। AC से सादा पानी टपकना आम बात है।
       - en: Only low? With the engine cool, add the coolant your manual names up to MAX or FULL. Clean water will do in an emergency.
         hi: सिर्फ़ कम है? इंजन ठंडा हो तब मैनुअल में लिखा कूलेंट MAX या FULL तक डालें। मजबूरी में साफ़ पानी चलेगा।
       - en: If the lamp goes out, drive gently to a workshop today for a leak test. Tell them if you added water. If it stays on or returns, stop and get a tow.
@@ -44,7 +44,7 @@ states:
         - en: Switch on the hazard lights. Get everyone out and clear of traffic.
           hi: हैज़र्ड लाइट जलाएँ। सबको उतारकर ट्रैफ़िक से दूर ले जाएँ।
         - en: If there is smoke, hissing or a sharp smell, move far away and call 112. Say that it is an electric car.
-          hi: धुआँ, सी-सी की आवाज़ या तीखी गंध हो, तो काफ़ी दूर जाकर 112 पर फ़ोन करें। बताएँ कि गाड़ी इलेक्ट्रिक है।
+          hi: धुआँ, सूँ-सूँ की आवाज़ या तीखी गंध हो, तो काफ़ी दूर जाकर 112 पर फ़ोन करें। बताएँ कि गाड़ी इलेक्ट्रिक है।
         - en: Do not touch leaked liquid or add water. Many electric cars need a special coolant.
           hi: बहा हुआ कूलेंट न छुएँ और पानी न डालें। कई इलेक्ट्रिक गाड़ियों में खास कूलेंट पड़ता है।
         - en: Call the roadside helpline and ask for a flatbed truck. Tell them about any puddle, or any hit to the underside.

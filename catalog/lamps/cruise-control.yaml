@@ -31,7 +31,7 @@ states:
         hi: गलती से चालू हो गया हो, तो क्रूज़ का बटन दबाकर बत्ती बुझा दें। बटन आम तौर पर स्टीयरिंग पर होता है।
       - en: Use it only on an open, dry highway. Keep it off in traffic, rain and fog, and on ghat roads.
         hi: इसे सिर्फ़ खुले, सूखे हाईवे पर चलाएँ। ट्रैफ़िक, बारिश, कोहरे और घाट की सड़कों पर बंद रखें।
-      - en: If the symbol turns amber or orange, cruise control may have a fault. Choose that answer above.
+      - en: If the symbol turns yellow or orange, cruise control may have a fault. Choose that answer above.
         hi: निशान पीला या नारंगी हो जाए, तो क्रूज़ कंट्रोल में खराबी हो सकती है। ऊपर वही जवाब चुनें।
   - id: cruise-control-fault
     severity: caution
@@ -40,10 +40,10 @@ states:
       en: Cruise fault
       hi: क्रूज़ में खराबी
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber or orange
+      en: Yellow or orange
       hi: पीली या नारंगी
     stateKeywords: [fault, malfunction, check, not working, unavailable, खराब, kharab]
     summary:
@@ -53,7 +53,7 @@ states:
       en: the car speeds up by itself, does not slow when you lift your foot, or its brake lights do not work.
       hi: गाड़ी खुद रफ़्तार पकड़े, पैर हटाने पर धीमी न हो, या उसकी ब्रेक लाइटें न जलें।
     meaning:
-      en: On most cars, amber means that cruise control has a fault. You can still drive with the pedals. A faulty brake pedal switch is one cause, and it can affect the brake lights too.
+      en: On most cars, yellow means that cruise control has a fault. You can still drive with the pedals. A faulty brake pedal switch is one cause, and it can affect the brake lights too.
       hi: ज़्यादातर गाड़ियों में पीली बत्ती का मतलब है कि क्रूज़ कंट्रोल में खराबी है। आप पेडल से गाड़ी चला सकते हैं। एक वजह ब्रेक पेडल का खराब स्विच है, जिसका असर ब्रेक लाइटों पर भी पड़ सकता है।
     steps:
       - en: Switch cruise control off with its button, and follow any message on the display.

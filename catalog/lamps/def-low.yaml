@@ -64,7 +64,7 @@ states:
       en: Do not switch off until you have AdBlue. The engine will not restart.
       hi: AdBlue मिलने तक इंजन बंद न करें। वह दोबारा स्टार्ट नहीं होगा।
     stopIf:
-      en: a red oil, heat, brake or battery warning lights, or you see smoke. Then switch off, even with no restart.
+      en: a red oil, heat, brake or battery warning lights, or you see smoke. Then switch off, even though it will not restart.
       hi: ऑयल, टेंपरेचर, ब्रेक या बैटरी की लाल चेतावनी जले, या धुआँ दिखे। तब इंजन बंद करें, चाहे वह दोबारा स्टार्ट न हो।
     never:
       en: Never put water in the AdBlue tank to get going, or AdBlue in the diesel tank.

@@ -20,10 +20,10 @@ states:
       en: A door or the boot is not fully shut. It can swing open on a turn or a bump, and someone can fall out.
       hi: कोई दरवाज़ा या डिक्की पूरी बंद नहीं है। मोड़ या झटके पर ये खुल सकते हैं, और कोई बाहर गिर सकता है।
     steps:
-      - en: Turn on the hazard lights and apply the handbrake. Look behind for two-wheelers before anyone opens a door.
-        hi: हैज़र्ड लाइट चालू करें और हैंडब्रेक लगाएँ। कोई दरवाज़ा खोले, उससे पहले पीछे से आते दोपहिया देख लें।
-      - en: Open each door and the boot. Move any trapped seat belt, dupatta or bag strap, then shut it firmly.
-        hi: हर दरवाज़ा और डिक्की खोलें। सीट बेल्ट, दुपट्टा या बैग का फ़ीता फँसा हो तो हटाएँ, फिर ठीक से बंद करें।
+      - en: Turn on the hazard lights and apply the handbrake. Look behind for traffic and two-wheelers before anyone opens a door.
+        hi: हैज़र्ड लाइट चालू करें और हैंडब्रेक लगाएँ। कोई दरवाज़ा खोले, उससे पहले पीछे से आती गाड़ियाँ और दोपहिया देख लें।
+      - en: Keep watching the traffic as you open each door and the boot. Move any trapped seat belt, dupatta or bag strap, then shut it firmly.
+        hi: ट्रैफ़िक पर नज़र रखते हुए हर दरवाज़ा और डिक्की खोलें। सीट बेल्ट, दुपट्टा या बैग का फ़ीता फँसा हो तो हटाएँ, फिर ठीक से बंद करें।
       - en: Start the car, and drive on once the lamp is out. If children ride in the back, set the child locks.
         hi: गाड़ी स्टार्ट करें, और बत्ती बुझ जाए तो आगे बढ़ें। पीछे बच्चे बैठते हों तो चाइल्ड लॉक लगाएँ।
       - en: 'Still lit? Tug each door, the boot and the bonnet. If all hold firm, a switch is probably faulty. Lock the doors and drive on, but get it fixed soon: it can drain the battery.'

@@ -17,7 +17,7 @@ states:
       en: alone
       hi: अकेली
     answer:
-      en: No, amber and alone
+      en: No, yellow and alone
       hi: नहीं, पीली और अकेली
     stateKeywords: [alone, city traffic, short trips]
     summary:
@@ -38,7 +38,7 @@ states:
       - en: Fill up first if the diesel is low. Many cars will not clean the filter on a low tank.
         hi: डीज़ल कम हो तो पहले भरवाएँ। कई गाड़ियाँ कम डीज़ल पर फ़िल्टर साफ़ नहीं करतीं।
       - en: Drive steadily on an open road, in the gear and at the speed your manual gives. Stay within the speed limit and what traffic allows.
-        hi: खुली सड़क पर मैनुअल में लिखे गियर और रफ़्तार में एक-सा चलाएँ। स्पीड लिमिट और ट्रैफ़िक की गुंजाइश के अंदर रहें।
+        hi: खुली सड़क पर मैनुअल में लिखे गियर और रफ़्तार में एक-सा चलाएँ। स्पीड लिमिट में रहें और ट्रैफ़िक के हिसाब से चलें।
       - en: Keep going without switching off until the lamp goes out. This often takes about 20 minutes, and the exhaust gets very hot.
         hi: बत्ती बुझने तक इंजन बंद किए बिना चलते रहें। इसमें अक्सर करीब 20 मिनट लगते हैं, और साइलेंसर बहुत गरम हो जाता है।
       - en: Still lit or flashing well after that time, or no open road near you? Ask a workshop today for DPF regeneration, which burns off the soot.

@@ -60,7 +60,7 @@ states:
       hi: इंजन चालू रखकर गाड़ी में कभी न सोएँ। धुएँ से जान जा सकती है।
     meaning:
       en: Your steering, or your time at the wheel, suggests that you are tired. Nothing is wrong with the car. A tired driver can doze off without noticing it.
-      hi: आपके चलाने के ढंग से, या देर से चलाते रहने से, लगता है कि आप थक गए हैं। गाड़ी में कोई खराबी नहीं है। थके ड्राइवर को झपकी आ सकती है और पता भी नहीं चलता।
+      hi: आपके चलाने के ढंग से, या देर तक चलाते रहने से, लगता है कि आप थक गए हैं। गाड़ी में कोई खराबी नहीं है। थके ड्राइवर को झपकी आ सकती है और पता भी नहीं चलता।
     steps:
       - en: 'On the roadside, switch on the hazard lights and stand well away from traffic. Do not sleep there: once you feel alert, go slowly to the nearest dhaba or rest area.'
         hi: 'सड़क किनारे हों तो हैज़र्ड लाइट चालू करें और ट्रैफ़िक से काफ़ी दूर खड़े हों। वहाँ न सोएँ: नींद हट जाए, तब धीरे-धीरे सबसे पास के ढाबे या रेस्ट एरिया तक जाएँ।'

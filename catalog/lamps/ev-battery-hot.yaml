@@ -14,7 +14,7 @@ states:
       en: Stop in the open. Get everyone out and away from the car.
       hi: खुली जगह में रुकें। सबको उतारकर गाड़ी से दूर ले जाएँ।
     never:
-      en: Never charge an overheated battery or park it in a basement.
+      en: Never charge an overheated battery or park the car in a basement.
       hi: ज़्यादा गरम बैटरी कभी चार्ज न करें, न गाड़ी बेसमेंट में खड़ी करें।
     meaning:
       en: The big battery that drives the car is too hot. The cause may be hard use on a hot day, failed cooling or a damaged cell. It can catch fire.

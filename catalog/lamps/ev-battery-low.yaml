@@ -22,8 +22,8 @@ states:
       en: Never drive until the battery is empty. The car can stop in traffic.
       hi: बैटरी खाली होने तक कभी न चलाएँ। गाड़ी बीच ट्रैफ़िक में रुक सकती है।
     meaning:
-      en: The big battery that drives the car is nearly empty. The car will limit its speed and then stop. The last part of the range can go faster than the display says.
-      hi: गाड़ी चलाने वाली बड़ी बैटरी लगभग खाली है। गाड़ी पहले रफ़्तार घटाएगी, फिर रुक जाएगी। आखिर की रेंज स्क्रीन के बताए से जल्दी खत्म हो सकती है।
+      en: 'The big battery that drives the car is nearly empty. The car will limit its speed and then stop. The last part of the range can go faster than the display says. A battery symbol with ! or with + and − is a different lamp: stop for that.'
+      hi: 'गाड़ी चलाने वाली बड़ी बैटरी लगभग खाली है। गाड़ी पहले रफ़्तार घटाएगी, फिर रुक जाएगी। आखिर की रेंज स्क्रीन के बताए से जल्दी खत्म हो सकती है। बैटरी के साथ ! या + और − बना हो, तो वह अलग बत्ती है: तब रुकें।'
     steps:
       - en: Pause at a safe place and find the nearest charger. Check in its app or by phone that it works.
         hi: सुरक्षित जगह रुककर सबसे पास का चार्जर ढूँढें। ऐप में या फ़ोन करके पक्का करें कि वह चालू है।
@@ -34,7 +34,7 @@ states:
       - en: No charger in range? Ask at a dhaba or hotel for an earthed power socket that suits your portable charger. Use no extension board.
         hi: रेंज में चार्जर नहीं है? ढाबे या होटल पर अर्थिंग वाला पावर सॉकेट माँगें, जो आपके पोर्टेबल चार्जर के लायक हो। एक्सटेंशन बोर्ड न लगाएँ।
       - en: If you cannot charge, park safely while the car still moves. Call the roadside helpline for a flatbed truck, not a rope tow.
-        hi: चार्ज न कर पाएँ तो गाड़ी के चलते रहते ही उसे सुरक्षित जगह खड़ी करें। रोडसाइड हेल्पलाइन से फ़्लैटबेड ट्रक मँगाएँ, रस्सी से न खिंचवाएँ।
+        hi: चार्ज न कर पाएँ तो गाड़ी बंद पड़ने से पहले उसे सुरक्षित जगह खड़ी करें। रोडसाइड हेल्पलाइन से फ़्लैटबेड ट्रक मँगाएँ, रस्सी से न खिंचवाएँ।
 keywords:
   names:
     [

@@ -25,14 +25,14 @@ states:
       en: The car could not charge, or could not release the plug. The cause is often a loose plug, poor earthing, low voltage or the charger itself. A plain red battery with + and − is a different, more urgent lamp.
       hi: गाड़ी चार्ज नहीं हो पाई, या प्लग नहीं छोड़ पाई। वजह अक्सर ढीला प्लग, खराब अर्थिंग, कम वोल्टेज या खुद चार्जर होता है। + और − वाली सादी लाल बैटरी अलग बत्ती है और ज़्यादा गंभीर है।
     steps:
-      - en: Smoke, sparks or a burning smell? Do not touch the car or cable. Move away and call 112. Turn off the main switch only if it is safe to reach.
-        hi: धुआँ, चिंगारी या जलने की गंध है? गाड़ी या केबल न छुएँ। दूर जाकर 112 पर फ़ोन करें। मेन स्विच तक जाना सुरक्षित हो, तभी उसे बंद करें।
+      - en: Smoke, sparks, a melted plug or a burning smell? Do not touch the car or cable. Move away and call 112. Turn off the main switch only if it is safe to reach.
+        hi: धुआँ, चिंगारी, पिघला प्लग या जलने की गंध है? गाड़ी या केबल न छुएँ। दूर जाकर 112 पर फ़ोन करें। मेन स्विच तक जाना सुरक्षित हो, तभी उसे बंद करें।
       - en: Otherwise stop the charge, unlock the car and unplug with dry hands.
         hi: ऐसा नहीं है तो चार्जिंग बंद करें, गाड़ी अनलॉक करें और सूखे हाथों से प्लग निकालें।
       - en: Plug stuck? Make sure that charging has stopped, then use the emergency release shown in the owner's manual.
         hi: प्लग अटक गया? पक्का करें कि चार्जिंग बंद है, फिर गाड़ी के मैनुअल में दिखाया इमरजेंसी रिलीज़ इस्तेमाल करें।
-      - en: If the plug and port are dry and undamaged, switch the car off and plug in firmly once more. Use no extension board.
-        hi: प्लग और पोर्ट सूखे और सही-सलामत हों तो गाड़ी बंद करके एक बार फिर प्लग ठीक से लगाएँ। एक्सटेंशन बोर्ड न लगाएँ।
+      - en: 'Plug or port wet or damaged? Do not charge: call the roadside helpline. Otherwise switch the car off and plug in firmly once more. Use no extension board.'
+        hi: प्लग या पोर्ट गीला या खराब है? चार्ज न करें, रोडसाइड हेल्पलाइन पर फ़ोन करें। ऐसा नहीं है तो गाड़ी बंद करके एक बार फिर प्लग ठीक से लगाएँ। एक्सटेंशन बोर्ड न लगाएँ।
       - en: Fails again? Try another charger within your range. If that works, have an electrician check the first socket and its earthing.
         hi: फिर नहीं हुई? रेंज के अंदर दूसरा चार्जर आज़माएँ। वहाँ चार्ज हो जाए तो पहले वाला सॉकेट और उसकी अर्थिंग इलेक्ट्रीशियन से चेक कराएँ।
       - en: If no charger works, go to an authorised workshop today. With too little range for that, call the roadside helpline.

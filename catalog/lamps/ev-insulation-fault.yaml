@@ -18,7 +18,7 @@ states:
       hi: इस खराबी में कभी बोनट न खोलें, नारंगी तार न छुएँ, और गाड़ी न धोएँ, न चार्ज करें।
     meaning:
       en: High-voltage current may be leaking to the body of the car. Monsoon water, a hit from below or a cable chewed by rats can cause this. A shock can kill.
-      hi: हाई-वोल्टेज करंट गाड़ी की बॉडी में आ सकता है। वजह बारिश का पानी, नीचे से लगी टक्कर या चूहों का काटा तार हो सकती है। करंट से जान जा सकती है।
+      hi: हो सकता है हाई-वोल्टेज करंट गाड़ी की बॉडी में आ रहा हो। वजह बारिश का पानी, नीचे से लगी टक्कर या चूहों का काटा तार हो सकती है। करंट से जान जा सकती है।
     steps:
       - en: Put on the parking brake and hazard lights. Get everyone out, onto dry ground if you can, without touching bare metal.
         hi: पार्किंग ब्रेक लगाएँ और हैज़र्ड लाइट चालू करें। खुला लोहा छुए बिना सबको उतारें, हो सके तो सूखी ज़मीन पर।

@@ -15,7 +15,7 @@ states:
       hi: बाएँ चलें और ओवरटेक न करें। बैटरी का चार्ज देखें।
     stopIf:
       en: the car cannot keep up with traffic, a red or temperature lamp lights, or you smell burning.
-      hi: गाड़ी ट्रैफ़िक के साथ न चल पाए, कोई लाल या तापमान की बत्ती जले, या जलने की गंध आए।
+      hi: गाड़ी ट्रैफ़िक के साथ न चल पाए, कोई लाल बत्ती या टेंपरेचर की बत्ती जले, या जलने की गंध आए।
     meaning:
       en: The tortoise means that the car has cut its power to protect itself. The drive battery may be very low, too hot or too cold, or there may be a fault. The car picks up slowly and can roll back on a slope.
       hi: कछुए का मतलब है कि गाड़ी ने खुद को बचाने के लिए पावर घटा दी है। बड़ी बैटरी बहुत कम, बहुत गरम या बहुत ठंडी हो सकती है, या कोई खराबी हो सकती है। गाड़ी धीरे रफ़्तार पकड़ेगी और चढ़ाई पर पीछे लुढ़क सकती है।
@@ -35,8 +35,8 @@ states:
         - en: Charge low? The car may stop soon. Turn off the AC and go to a charger only if it is very near.
           hi: चार्ज कम है? गाड़ी जल्दी रुक सकती है। AC बंद करें और चार्जर बहुत पास हो, तभी वहाँ तक जाएँ।
         - en: If no charger is near, park safely while the car still moves and call the roadside helpline.
-          hi: चार्जर पास न हो तो गाड़ी के चलते रहते ही उसे सुरक्षित जगह खड़ी करें और रोडसाइड हेल्पलाइन पर फ़ोन करें।
-        - en: Charge fine? After a long climb or fast driving, park in shade to cool. In hard cold, power returns as the battery warms.
+          hi: चार्जर पास न हो तो गाड़ी बंद पड़ने से पहले उसे सुरक्षित जगह खड़ी करें और रोडसाइड हेल्पलाइन पर फ़ोन करें।
+        - en: Charge fine? After a long climb or fast driving, park in shade to cool. In very cold weather, power returns as the battery warms.
           hi: चार्ज ठीक है? लंबी चढ़ाई या तेज़ चलाने के बाद छाया में रुककर गाड़ी ठंडी होने दें। कड़ी ठंड में बैटरी गरम होने पर पावर लौट आती है।
         - en: If the tortoise stays or comes back with enough charge, go to an authorised workshop today.
           hi: चार्ज काफ़ी होने पर भी कछुआ बना रहे या लौट आए तो आज ही कंपनी की वर्कशॉप जाएँ।

@@ -28,7 +28,7 @@ states:
         hi: रोडसाइड हेल्पलाइन पर फ़ोन करें। बत्ती का रंग और मैसेज बताएँ। गाड़ी गहरे पानी में गई हो या नीचे से टकराई हो तो वह भी बताएँ।
       - en: Red lamp, lost power, or a message with "critical" or "stop"? Ask for a flatbed truck. A warning that clears on a restart is not repaired.
         hi: बत्ती लाल है, पावर गई है, या मैसेज में "critical" या "stop" है? फ़्लैटबेड ट्रक मँगाएँ। दोबारा स्टार्ट करने पर बत्ती बुझने से खराबी ठीक नहीं होती।
-      - en: Amber lamp, full power and no such message? If the helpline agrees, drive slowly in the left lane, straight to an authorised workshop.
+      - en: Yellow lamp, full power and no such message? If the helpline agrees, drive slowly in the left lane, straight to an authorised workshop.
         hi: बत्ती पीली है, पावर पूरी है और ऐसा कोई मैसेज नहीं है? हेल्पलाइन हाँ कहे तो बाईं लेन में धीरे चलाकर सीधे कंपनी की वर्कशॉप जाएँ।
 keywords:
   names:
