@@ -17,7 +17,7 @@ states:
       en: steady
       hi: लगातार
     answer:
-      en: Stays on, amber
+      en: Stays on, yellow
       hi: लगातार, पीली
     stateKeywords: [steady, solid, stays on, fault, check, malfunction, लगातार, lagatar]
     summary:
@@ -60,7 +60,7 @@ states:
       hi: गाड़ी किसी चीज़ से टकरा गई हो, या खाली सड़क पर बार-बार खुद ब्रेक लगाए।
     never:
       en: Never wait for the car to brake for you. It can miss bikes, people and cattle.
-      hi: गाड़ी के खुद ब्रेक लगाने का इंतज़ार कभी न करें। यह बाइक, लोगों और जानवरों को पहचानने में चूक सकती है।
+      hi: गाड़ी के खुद ब्रेक लगाने का इंतज़ार कभी न करें। सिस्टम बाइक, लोगों और जानवरों को पहचानने में चूक सकता है।
     meaning:
       en: The car thinks you are about to hit something in front, and it may brake hard by itself. A bike or auto cutting in can also set it off. An alert that ends once the road is clear is not a fault.
       hi: गाड़ी को लग रहा है कि आगे टक्कर होने वाली है, और वह खुद ज़ोर से ब्रेक लगा सकती है। बाइक या ऑटो के अचानक आगे आने से भी ऐसा होता है। रास्ता खाली होते ही अलर्ट बंद हो जाए, तो यह खराबी नहीं है।

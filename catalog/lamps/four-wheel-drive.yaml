@@ -24,7 +24,7 @@ states:
       en: All four wheels are pulling. On a dry road, go back to 2H or AUTO.
       hi: चारों पहिए खींच रहे हैं। सूखी सड़क पर वापस 2H या AUTO में आएँ।
     stopIf:
-      en: it flashes amber, or you hear grinding or smell burning from under the car.
+      en: it flashes yellow, or you hear grinding or smell burning from under the car.
       hi: बत्ती पीली होकर जले-बुझे, या गाड़ी के नीचे से घिसने की आवाज़ या जलने की बदबू आए।
     meaning:
       en: Four-wheel drive is engaged. It helps the car pull through mud, sand and snow. It does not help the car stop sooner.
@@ -32,7 +32,7 @@ states:
     steps:
       - en: If your lever or knob has 2H, use that on firm roads. In such cars, 4H on dry tar strains the gears and wears the tyres.
         hi: लीवर या नॉब पर 2H हो तो पक्की सड़क पर वही लगाएँ। ऐसी गाड़ियों में सूखी पक्की सड़क पर 4H से गियर पर ज़ोर पड़ता है और टायर घिसते हैं।
-      - en: If it keeps flashing green, or lights amber by itself, get the four-wheel drive checked.
+      - en: If it keeps flashing green, or lights yellow by itself, get the four-wheel drive checked.
         hi: हरी बत्ती जलती-बुझती रहे, या अपने आप पीली जले, तो फ़ोर-व्हील ड्राइव की जाँच कराएँ।
   - id: four-wheel-drive-shifting
     severity: caution
@@ -50,10 +50,10 @@ states:
     stateKeywords: [flashing, blinking, shifting]
     summary:
       en: The 4WD shift has not finished. Slow down and straighten the wheels.
-      hi: 4WD का बदलाव पूरा नहीं हुआ। गाड़ी धीमी करें और पहिए सीधे करें।
+      hi: 4WD अभी पूरा लगा या हटा नहीं है। गाड़ी धीमी करें और पहिए सीधे करें।
     stopIf:
-      en: it flashes amber, it began after the wheels spun, or you hear grinding or smell burning.
-      hi: बत्ती पीली होकर जले-बुझे, पहिए स्लिप होने के बाद शुरू हुई हो, या घिसने की आवाज़ या जलने की बदबू आए।
+      en: it flashes yellow, it began after the wheels spun, or you hear grinding or smell burning.
+      hi: बत्ती पीली होकर जले-बुझे, पहिए स्लिप होने के बाद जली हो, या घिसने की आवाज़ या जलने की बदबू आए।
     never:
       en: Never force the 4WD lever or move it while the wheels are slipping.
       hi: 4WD लीवर पर कभी ज़ोर न लगाएँ, न पहिए स्लिप होते समय उसे बदलें।
@@ -76,15 +76,15 @@ states:
       en: Check 4WD
       hi: 4WD जाँच कराएँ
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber, steady
+      en: Yellow, steady
       hi: पीली, लगातार
     stateKeywords: [fault, steady]
     summary:
-      en: If it lit by itself, 4WD has a fault. Keep to firm roads.
-      hi: बत्ती अपने आप जली है तो 4WD में खराबी है। पक्की सड़क पर ही चलें।
+      en: Lit by itself? Keep to firm roads and get the 4WD checked today or tomorrow.
+      hi: बत्ती अपने आप जली है? पक्की सड़क पर ही चलें और आज या कल 4WD की जाँच कराएँ।
     stopIf:
       en: it starts flashing, or you hear grinding or smell burning from under the car.
       hi: बत्ती जलने-बुझने लगे, या गाड़ी के नीचे से घिसने की आवाज़ या जलने की बदबू आए।
@@ -92,7 +92,7 @@ states:
       en: Never tow this car with any wheels on the road. Ask for a flatbed truck.
       hi: कोई भी पहिया सड़क पर रखकर इस गाड़ी को कभी टो न करें। फ़्लैटबेड ट्रक मँगाएँ।
     meaning:
-      en: In cars with automatic four-wheel drive, amber means that a fault has switched the system off. In some cars with a 4WD lever or knob, amber only shows that you selected it.
+      en: In cars with automatic four-wheel drive, yellow means that a fault has switched the system off. In some cars with a 4WD lever or knob, yellow only shows that you selected it.
       hi: ऑटोमैटिक फ़ोर-व्हील ड्राइव वाली गाड़ियों में पीली बत्ती का मतलब है कि खराबी से सिस्टम बंद हो गया है। 4WD लीवर या नॉब वाली कुछ गाड़ियों में यह सिर्फ़ बताती है कि आपने 4WD लगाया है।
     steps:
       - en: If you selected 4H or LOCK, go back to 2H or AUTO on a firm road. If the light then goes off, nothing is wrong.
@@ -109,10 +109,10 @@ states:
       en: 4WD too hot
       hi: 4WD बहुत गरम
     badge:
-      en: amber flash
+      en: yellow flash
       hi: पीली जल-बुझ
     answer:
-      en: Amber, flashing
+      en: Yellow, flashing
       hi: पीली, जल-बुझ
     stateKeywords: [flashing, blinking, wheelspin]
     summary:
@@ -125,10 +125,10 @@ states:
       en: The four-wheel drive is too hot from spinning wheels, or the tyres differ in size. It cuts out to protect itself, so only two wheels may pull.
       hi: पहिए स्लिप होने से फ़ोर-व्हील ड्राइव बहुत गरम है, या टायर अलग-अलग साइज़ के हैं। यह अपने बचाव में बंद हो जाता है, इसलिए हो सकता है सिर्फ़ दो पहिए खींचें।
     steps:
-      - en: Set the handbrake and select P or neutral. No smoke or leak? Start the engine again right away and let it idle in the open, clear of dry grass.
-        hi: हैंडब्रेक लगाएँ और गियर P या न्यूट्रल में डालें। धुआँ या लीक नहीं है? इंजन तुरंत फिर स्टार्ट करें और खुले में, सूखी घास से दूर, बिना रेस दिए चलने दें।
-      - en: Put on the hazard lights and wait several minutes at least, until the 4WD light stops flashing.
-        hi: हैज़र्ड लाइट जलाएँ और कम से कम कई मिनट, 4WD बत्ती का जलना-बुझना बंद होने तक रुकें।
+      - en: Turn on the hazard lights, set the handbrake and select P or neutral. No smoke, leak or blocked exhaust? Start the engine again right away and let it idle in the open, clear of dry grass.
+        hi: हैज़र्ड लाइट जलाएँ, हैंडब्रेक लगाएँ और गियर P या न्यूट्रल में डालें। धुआँ या लीक नहीं है और साइलेंसर का मुँह खुला है? इंजन तुरंत फिर स्टार्ट करें और खुले में, सूखी घास से दूर, बिना रेस दिए चलने दें।
+      - en: 'Wait several minutes at least, until the 4WD light stops flashing. Keep the engine off if mud or snow blocks the exhaust pipe: the fumes can kill.'
+        hi: 'कम से कम कुछ मिनट, 4WD बत्ती का जलना-बुझना बंद होने तक रुकें। साइलेंसर का मुँह कीचड़ या बर्फ़ में दबा हो तो इंजन बंद रखें: धुएँ से जान जा सकती है।'
       - en: 'Keeping clear of traffic, look for a soft tyre or one of another size, such as the stepney. Cooling will not cure that: get the tyre filled or changed.'
         hi: 'ट्रैफ़िक से बचकर देखें कि किसी टायर में हवा कम है या कोई अलग साइज़ का है, जैसे स्टेपनी। यह ठंडा होने से ठीक नहीं होगा: हवा भरवाएँ या टायर बदलवाएँ।'
       - en: Once the light is off, drive on gently. If you are stuck in mud or sand, get the car pulled out.

@@ -6,7 +6,7 @@ lookAlikes: [four-wheel-drive, four-wheel-low, diff-lock]
 sources:
   - Maruti Suzuki Grand Vitara owner's manual, page 4-87 (steady and flashing 4WD lamp)
 question:
-  en: Is it steady amber, or flashing or red?
+  en: Is it steady yellow, or flashing or red?
   hi: लगातार पीली है, या जल-बुझ रही है या लाल है?
 states:
   - id: four-wheel-fault
@@ -19,7 +19,7 @@ states:
       en: steady
       hi: लगातार
     answer:
-      en: Steady amber
+      en: Steady yellow
       hi: लगातार पीली
     stateKeywords: [steady, solid]
     summary:
@@ -65,10 +65,10 @@ states:
       en: The four-wheel drive has cut out to protect itself. Flashing usually means heat from spinning wheels, or tyres of different sizes. Red can be a serious fault.
       hi: फ़ोर-व्हील ड्राइव अपने बचाव में बंद हो गया है। जलने-बुझने का मतलब अक्सर पहिए स्लिप होने की गरमी या अलग साइज़ के टायर है। लाल बत्ती गंभीर खराबी हो सकती है।
     steps:
-      - en: Set the handbrake and select P or neutral. No smoke or leak? Start the engine again right away and let it idle in the open, clear of dry grass.
-        hi: हैंडब्रेक लगाएँ और गियर P या न्यूट्रल में डालें। धुआँ या लीक नहीं है? इंजन तुरंत फिर स्टार्ट करें और खुले में, सूखी घास से दूर, बिना रेस दिए चलने दें।
-      - en: Put on the hazard lights and wait several minutes at least, until the 4WD light stops flashing.
-        hi: हैज़र्ड लाइट जलाएँ और कम से कम कई मिनट, 4WD बत्ती का जलना-बुझना बंद होने तक रुकें।
+      - en: Turn on the hazard lights, set the handbrake and select P or neutral. No smoke, leak or blocked exhaust? Start the engine again right away and let it idle in the open, clear of dry grass.
+        hi: हैज़र्ड लाइट जलाएँ, हैंडब्रेक लगाएँ और गियर P या न्यूट्रल में डालें। धुआँ या लीक नहीं है और साइलेंसर का मुँह खुला है? इंजन तुरंत फिर स्टार्ट करें और खुले में, सूखी घास से दूर, बिना रेस दिए चलने दें।
+      - en: 'Wait several minutes at least, until the 4WD light stops flashing. Keep the engine off if mud or snow blocks the exhaust pipe: the fumes can kill.'
+        hi: 'कम से कम कुछ मिनट, 4WD बत्ती का जलना-बुझना बंद होने तक रुकें। साइलेंसर का मुँह कीचड़ या बर्फ़ में दबा हो तो इंजन बंद रखें: धुएँ से जान जा सकती है।'
       - en: 'Keeping clear of traffic, look for a soft tyre or one of another size, such as the stepney. Cooling will not cure that: get the tyre filled or changed.'
         hi: 'ट्रैफ़िक से बचकर देखें कि किसी टायर में हवा कम है या कोई अलग साइज़ का है, जैसे स्टेपनी। यह ठंडा होने से ठीक नहीं होगा: हवा भरवाएँ या टायर बदलवाएँ।'
       - en: 'Once the light is off, drive on gently. If it was red, or came on with no wheelspin, go to a workshop today: a restart does not repair it.'

@@ -61,14 +61,14 @@ states:
       en: The shift into or out of low range has not finished. The wheels may not be connected to the gearbox. Most cars must stand still to finish it.
       hi: लो रेंज लगाने या हटाने का काम पूरा नहीं हुआ। हो सकता है पहिए गियरबॉक्स से जुड़े न हों। ज़्यादातर गाड़ियों में यह खड़ी गाड़ी में ही पूरा होता है।
     steps:
-      - en: Set the handbrake and hold the foot brake. Then start the engine again.
-        hi: हैंडब्रेक लगाएँ और पैर का ब्रेक दबाए रखें। फिर इंजन दोबारा स्टार्ट करें।
+      - en: Set the handbrake, hold the foot brake and turn on the hazard lights. Select P or neutral, then start the engine again.
+        hi: हैंडब्रेक लगाएँ, पैर का ब्रेक दबाए रखें और हैज़र्ड लाइट जलाएँ। गियर P या न्यूट्रल में डालें, फिर इंजन दोबारा स्टार्ट करें।
       - en: Select N, or press the clutch fully. Move the lever or knob to 4H and wait. If you need 4L, select it again.
         hi: गियर N में डालें या क्लच पूरा दबाएँ। लीवर या नॉब 4H पर करके रुकें। 4L चाहिए तो उसे दोबारा लगाएँ।
       - en: Still flashing? On level ground only, move the car a little forward or back, halt and try again.
         hi: अब भी जल-बुझ रही है? सिर्फ़ समतल जगह पर गाड़ी थोड़ी आगे या पीछे करें, रुकें और फिर कोशिश करें।
-      - en: Drive on once the light is steady or off. If it keeps flashing, leave the handbrake on and call the roadside helpline.
-        hi: बत्ती लगातार जलने लगे या बुझ जाए तो आगे चलें। जलती-बुझती रहे तो हैंडब्रेक लगा रहने दें और रोडसाइड हेल्पलाइन को फ़ोन करें।
+      - en: Drive on once the light is steady or off. If it keeps flashing, leave the handbrake on and call the roadside helpline. Let nobody stand downhill of the car.
+        hi: बत्ती लगातार जलने लगे या बुझ जाए तो आगे चलें। जलती-बुझती रहे तो हैंडब्रेक लगा रहने दें और रोडसाइड हेल्पलाइन को फ़ोन करें। ढलान पर गाड़ी से नीचे की तरफ़ किसी को खड़ा न होने दें।
 keywords:
   names:
     [low range, 4WD low, four wheel low, 4x4 low, 4 low, low ratio, crawler gear, transfer lever]

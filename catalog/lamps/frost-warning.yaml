@@ -15,7 +15,7 @@ states:
       hi: सड़क पर बर्फ़ जमी हो सकती है। धीरे चलें, ब्रेक और स्टीयरिंग आराम से चलाएँ।
     meaning:
       en: The air outside is close to freezing, or colder. Nothing is wrong with the car. Thin ice can look just like a wet road, especially on winter nights and mornings in the hills.
-      hi: बाहर पानी जमने जितनी या उससे ज़्यादा ठंड है। गाड़ी में कोई खराबी नहीं है। बर्फ़ की पतली परत गीली सड़क जैसी ही दिख सकती है, खासकर पहाड़ों में सर्दी की रात और सुबह।
+      hi: बाहर करीब-करीब पानी जमने जितनी या उससे ज़्यादा ठंड है। गाड़ी में कोई खराबी नहीं है। बर्फ़ की पतली परत गीली सड़क जैसी ही दिख सकती है, खासकर पहाड़ों में सर्दी की रात और सुबह।
     steps:
       - en: Leave a long gap and keep cruise control off. Take extra care on bridges and shaded bends, which freeze first.
         hi: दूरी ज़्यादा रखें और क्रूज़ कंट्रोल बंद रखें। पुलों और छाँव वाले मोड़ों पर खास ध्यान दें, वहाँ बर्फ़ पहले जमती है।

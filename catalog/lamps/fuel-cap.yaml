@@ -29,7 +29,7 @@ states:
         hi: ढक्कन सीधा लगाएँ और क्लिक होने तक घुमाएँ। फ़्लैप दबाकर बंद करें।
       - en: If fuel drips or a smell of fuel or gas remains, do not start the car. Move everyone away, then call the roadside helpline.
         hi: तेल टपके, या पेट्रोल-डीज़ल या गैस की गंध बनी रहे, तो गाड़ी स्टार्ट न करें। सबको दूर ले जाएँ, फिर रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Cap missing? Ask at the petrol pump where you filled, or buy the correct cap today. Take turns gently until then.
+      - en: Cap missing? Ask at the petrol pump where you filled, or buy the correct cap today. Go slowly on bends until then.
         hi: ढक्कन गायब है? जिस पंप पर तेल भरवाया वहाँ पूछें, या आज ही सही ढक्कन खरीदें। तब तक मोड़ों पर धीरे चलें।
       - en: With the cap and lid shut and no leak or smell, drive on. If the lamp is still lit after a few trips, have the cap seal and lid switch checked.
         hi: ढक्कन और फ़्लैप बंद हों और लीक या गंध न हो, तो आगे चलें। कुछ बार चलाने के बाद भी बत्ती जली रहे, तो ढक्कन की सील और फ़्लैप का स्विच दिखवाएँ।

@@ -20,10 +20,10 @@ states:
       en: A safety switch has stopped the fuel supply to prevent a fire, after a crash or a hard jolt such as a deep pothole. The engine will not run until it is reset.
       hi: टक्कर या गहरे गड्ढे जैसे तेज़ झटके के बाद, आग से बचाने के लिए एक सेफ़्टी स्विच ने तेल की सप्लाई रोक दी है। उसके रीसेट होने तक इंजन नहीं चलेगा।
     steps:
-      - en: Switch on the hazard lights. Get everyone who can walk away from the car and traffic. Let nobody smoke.
+      - en: Switch on the hazard lights. If people can walk, move them away from the car and traffic. Let nobody smoke.
         hi: हैज़र्ड लाइट जलाएँ। जो चल सकते हैं, उन सबको गाड़ी और ट्रैफ़िक से दूर ले जाएँ। किसी को बीड़ी-सिगरेट न पीने दें।
       - en: Call 112 if anyone is hurt, or there is smoke, leaking fuel or a smell of fuel or gas. Call from well away from the car.
-        hi: कोई घायल हो, या धुआँ, तेल का लीक, या पेट्रोल-डीज़ल या गैस की गंध हो, तो 112 पर फ़ोन करें। फ़ोन गाड़ी से काफ़ी दूर जाकर करें।
+        hi: कोई घायल हो, धुआँ दिखे, तेल टपके, या पेट्रोल-डीज़ल या गैस की गंध आए, तो 112 पर फ़ोन करें। फ़ोन गाड़ी से काफ़ी दूर जाकर करें।
       - en: After a crash, or if you see any damage or wet patch under the car, leave it off. Call the roadside helpline for a tow.
         hi: टक्कर हुई हो, या कोई टूट-फूट या गाड़ी के नीचे गीला धब्बा दिखे, तो गाड़ी बंद रहने दें। टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें।
       - en: Only a jolt, with no damage, leak or smell? Reset the fuel cut-off as your manual shows. The method differs by car, and the roadside helpline can guide you.

@@ -23,8 +23,8 @@ states:
       en: Dirt is blocking the diesel filter, so the engine may run short of fuel on a climb or while overtaking. In freezing weather, thickened diesel can block it too. On some cars this lamp means water in the filter.
       hi: डीज़ल फ़िल्टर कचरे से जाम हो रहा है, इसलिए चढ़ाई या ओवरटेक में इंजन को डीज़ल कम पड़ सकता है। बर्फ़ीली ठंड में डीज़ल जमने से भी यह जाम हो सकता है। कुछ गाड़ियों में इस बत्ती का मतलब फ़िल्टर में पानी है।
     steps:
-      - en: If it lit just after a fill or the engine jerks, stop safely, switch off and call the roadside helpline. The diesel may be bad.
-        hi: बत्ती डीज़ल भरवाते ही जली हो या इंजन झटके ले, तो सुरक्षित जगह रुकें, इंजन बंद करें और रोडसाइड हेल्पलाइन को फ़ोन करें। डीज़ल खराब हो सकता है।
+      - en: If it lit just after a fill, the engine jerks or you smell diesel, stop safely, switch off and call the roadside helpline. The diesel may be bad or leaking.
+        hi: बत्ती डीज़ल भरवाते ही जली हो, इंजन झटके ले या डीज़ल की गंध आए, तो सुरक्षित जगह रुकें, इंजन बंद करें और रोडसाइड हेल्पलाइन को फ़ोन करें। हो सकता है डीज़ल खराब हो या लीक हो रहा हो।
       - en: Otherwise drive to the nearest workshop. Avoid overtaking and steep climbs.
         hi: वरना सबसे पास की वर्कशॉप जाएँ। ओवरटेक और खड़ी चढ़ाई से बचें।
       - en: Ask them to drain any water and to replace a blocked filter. If the new one blocks soon, have the tank cleaned.

@@ -15,7 +15,7 @@ states:
       hi: तीर ऊपर हो तो ऊपर का गियर लगाएँ। नीचे हो तो नीचे का।
     meaning:
       en: 'The car is suggesting the gear that uses the least fuel without straining the engine. It is only advice: the car cannot see the road ahead.'
-      hi: 'गाड़ी वह गियर सुझा रही है जिसमें इंजन पर ज़ोर पड़े बिना सबसे कम ईंधन लगे। यह सिर्फ़ सलाह है: गाड़ी आगे की सड़क नहीं देख सकती।'
+      hi: 'गाड़ी वह गियर सुझा रही है जिसमें इंजन पर ज़ोर पड़े बिना सबसे कम तेल लगे। यह सिर्फ़ सलाह है: गाड़ी आगे की सड़क नहीं देख सकती।'
     steps:
       - en: Change gear when the traffic allows. The arrow then goes off.
         hi: ट्रैफ़िक में मौका मिले तो गियर बदलें। फिर तीर हट जाएगा।

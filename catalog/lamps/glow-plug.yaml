@@ -51,16 +51,16 @@ states:
       en: Drive gently to a workshop today. Power may drop.
       hi: आज ही आराम से चलाकर वर्कशॉप जाएँ। पावर घट सकती है।
     stopIf:
-      en: the engine knocks, shakes, smokes heavily or cuts out, or you cannot keep up with traffic.
-      hi: इंजन खटखटाए, काँपे, बहुत धुआँ दे या बंद हो जाए, या गाड़ी ट्रैफ़िक के साथ न चल पाए।
+      en: it began just after a fill, the engine knocks, shakes, smokes heavily or cuts out, or you cannot keep up with traffic.
+      hi: बत्ती तेल भरवाते ही जली हो, इंजन खटखटाए, काँपे, बहुत धुआँ दे या बंद हो जाए, या गाड़ी ट्रैफ़िक के साथ न चल पाए।
     meaning:
-      en: When the coil flashes or stays on with the engine running, the car has found a fault. It may be a glow plug, one of the heaters for cold starts. Many diesels also use this lamp for faults in the sensors, turbo or fuel injection.
+      en: When this coil-shaped lamp flashes or stays on with the engine running, the car has found a fault. It may be a glow plug, one of the heaters for cold starts. Many diesels also use this lamp for faults in the sensors, turbo or fuel injection.
       hi: इंजन चालू होने पर स्प्रिंग वाली बत्ती जले-बुझे या जली रहे, तो गाड़ी ने खराबी पकड़ी है। ठंडे इंजन को गरम करने वाला कोई ग्लो प्लग खराब हो सकता है। कई डीज़ल गाड़ियों में यही बत्ती सेंसर, टर्बो या फ़्यूल इंजेक्शन की खराबी पर भी जलती है।
     steps:
       - en: Keep left, accelerate lightly and do not overtake.
         hi: बाएँ चलें, एक्सेलरेटर हल्का दबाएँ और ओवरटेक न करें।
-      - en: Did it begin just after a fill? Check that the bill says diesel. If petrol went in, stop, keep the engine off and call the roadside helpline.
-        hi: तेल भरवाते ही शुरू हुआ? देखें कि बिल पर डीज़ल लिखा है। पेट्रोल पड़ गया हो, तो रुकें, इंजन बंद रखें और रोडसाइड हेल्पलाइन को फ़ोन करें।
+      - en: Did it begin just after a fill? Stop and check that the bill says diesel. If petrol went in, keep the engine off and call the roadside helpline.
+        hi: तेल भरवाते ही शुरू हुआ? रुककर देखें कि बिल पर डीज़ल लिखा है। पेट्रोल पड़ गया हो, तो इंजन बंद रखें और रोडसाइड हेल्पलाइन को फ़ोन करें।
       - en: Have the fault code read today, before any glow plugs are changed. Go even if a restart clears the lamp.
         hi: ग्लो प्लग बदलवाने से पहले आज ही फ़ॉल्ट कोड पढ़वाएँ। दोबारा स्टार्ट करने से बत्ती बुझ जाए तब भी जाएँ।
       - en: If it will not start from cold, switch the ignition on, wait a little and try again. If that fails, call the roadside helpline. Do not use starting spray.

@@ -24,8 +24,8 @@ states:
       en: Take a steady open-road drive soon. Still lit? Go to a workshop.
       hi: जल्द खुली सड़क पर एक-सी रफ़्तार से चलाएँ। फिर भी जले? वर्कशॉप जाएँ।
     stopIf:
-      en: it flashes and power drops sharply, the engine shakes, or there is a strong burning smell.
-      hi: बत्ती जले-बुझे और पावर बहुत घट जाए, इंजन काँपे, या जलने की तेज़ गंध आए।
+      en: the check engine lamp flashes, power drops sharply, the engine shakes, or there is a strong burning smell.
+      hi: चेक इंजन की बत्ती जले-बुझे, पावर बहुत घट जाए, इंजन काँपे, या जलने की तेज़ गंध आए।
     never:
       en: Never park over dry grass or litter after the drive. The exhaust is very hot.
       hi: चलाने के बाद सूखी घास या कचरे पर गाड़ी कभी खड़ी न करें। साइलेंसर बहुत गरम होता है।
@@ -36,11 +36,11 @@ states:
       - en: Today or tomorrow, take the car to an open road with enough petrol in the tank.
         hi: आज या कल, टंकी में काफ़ी पेट्रोल रखकर गाड़ी खुली सड़क पर ले जाएँ।
       - en: Drive steadily, in the gear and at the speed your manual gives. Stay within the speed limit and what traffic allows.
-        hi: मैनुअल में लिखे गियर और रफ़्तार में एक-सा चलाएँ। स्पीड लिमिट और ट्रैफ़िक की गुंजाइश के अंदर रहें।
+        hi: मैनुअल में जो गियर और रफ़्तार लिखी है, उसी पर बराबर चलाएँ। स्पीड लिमिट के अंदर और ट्रैफ़िक के हिसाब से चलें।
       - en: Keep going until the lamp goes out. This often takes about half an hour.
         hi: बत्ती बुझने तक चलते रहें। इसमें अक्सर करीब आधा घंटा लगता है।
-      - en: If it stays on, starts to flash or comes with the check engine lamp, end the drive and go to a workshop the same day.
-        hi: बत्ती जली रहे, जलने-बुझने लगे या चेक इंजन के साथ आए, तो सफ़ाई के लिए चलाना छोड़ें और उसी दिन वर्कशॉप जाएँ।
+      - en: If it stays on, starts to flash or comes with a steady check engine lamp, end the drive and go to a workshop the same day.
+        hi: बत्ती जली रहे, जलने-बुझने लगे या साथ में चेक इंजन की बत्ती लगातार जले, तो सफ़ाई के लिए चलाना छोड़ें और उसी दिन वर्कशॉप जाएँ।
   - id: gpf-flashing
     severity: caution
     color: amber
@@ -57,7 +57,7 @@ states:
     stateKeywords: [check exhaust system, GPF system, not clearing]
     summary:
       en: Drive gently to a workshop today. More driving will not clear it.
-      hi: आज ही आराम से वर्कशॉप जाएँ। और चलाने से यह साफ़ नहीं होगा।
+      hi: आज ही आराम से वर्कशॉप जाएँ। अब ज़्यादा चलाने से यह साफ़ नहीं होगा।
     stopIf:
       en: the check engine lamp flashes, power drops sharply, or there is smoke or a strong burning smell.
       hi: चेक इंजन की बत्ती जले-बुझे, पावर बहुत घट जाए, या धुआँ या जलने की तेज़ गंध आए।
@@ -68,7 +68,7 @@ states:
       en: The soot filter in the exhaust has not cleaned itself, or it has a fault. Driving like this for long uses more petrol and can ruin the filter.
       hi: साइलेंसर का कालिख फ़िल्टर खुद साफ़ नहीं हुआ, या उसमें खराबी है। ऐसे ज़्यादा चलाने से पेट्रोल ज़्यादा लगता है और फ़िल्टर बरबाद हो सकता है।
     steps:
-      - en: Drive to an authorised workshop with a light foot. Do not park over dry grass on the way.
+      - en: Drive to an authorised workshop, pressing the accelerator lightly. Do not park over dry grass on the way.
         hi: एक्सेलरेटर हल्का रखकर कंपनी की वर्कशॉप जाएँ। रास्ते में सूखी घास पर गाड़ी खड़ी न करें।
       - en: Tell them how long the lamp has been on, and whether you tried a cleaning drive.
         hi: उन्हें बताएँ कि बत्ती कब से जल रही है, और सफ़ाई के लिए गाड़ी चलाकर देखी थी या नहीं।

@@ -13,6 +13,9 @@ states:
     summary:
       en: Put both hands on the steering wheel now.
       hi: अभी दोनों हाथों से स्टीयरिंग पकड़ें।
+    stopIf:
+      en: the steering feels heavy, or a red steering wheel with (!) stays lit.
+      hi: स्टीयरिंग भारी लगे, या स्टीयरिंग का लाल निशान (!) के साथ जलता रहे।
     never:
       en: Never hang a bottle or weight on the wheel to silence it. The car cannot drive itself.
       hi: अलर्ट बंद करने के लिए स्टीयरिंग पर बोतल या वज़न कभी न लटकाएँ। गाड़ी अपने आप नहीं चल सकती।

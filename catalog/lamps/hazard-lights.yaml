@@ -14,6 +14,9 @@ states:
     summary:
       en: Press the red triangle button to switch them off before you drive on.
       hi: आगे बढ़ने से पहले लाल तिकोन वाला बटन दबाकर इन्हें बंद करें।
+    stopIf:
+      en: the red triangle has (!) inside it. That is the master warning.
+      hi: लाल तिकोन के अंदर (!) बना हो। वह मास्टर वॉर्निंग है।
     meaning:
       en: All the indicators are blinking together to warn others that your car is stopped or in trouble. Some cars switch them on by themselves after very hard braking or a crash.
       hi: सारे इंडिकेटर एक साथ जल-बुझकर दूसरों को बता रहे हैं कि आपकी गाड़ी रुकी है या मुश्किल में है। कुछ गाड़ियों में बहुत ज़ोर के ब्रेक या टक्कर के बाद ये खुद चालू हो जाते हैं।

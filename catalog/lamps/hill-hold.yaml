@@ -32,7 +32,7 @@ states:
     steps:
       - en: Keep the brake pressed until the way is clear, then pull away smoothly.
         hi: रास्ता साफ़ होने तक ब्रेक दबाए रखें, फिर आराम से गाड़ी बढ़ाएँ।
-      - en: If the light stays amber, hill hold is not working. Use the handbrake on slopes and get it checked.
+      - en: If the light stays yellow, hill hold is not working. Use the handbrake on slopes and get it checked.
         hi: बत्ती पीली जली रहे तो हिल होल्ड काम नहीं कर रहा। चढ़ाई पर हैंडब्रेक लगाएँ और जाँच कराएँ।
   - id: hill-hold
     severity: caution
@@ -41,10 +41,10 @@ states:
       en: Hill hold fault
       hi: हिल होल्ड खराबी
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber, or fault message
+      en: Yellow, or fault message
       hi: पीली, या खराबी का मैसेज
     stateKeywords: [fault, disable, disabled]
     summary:

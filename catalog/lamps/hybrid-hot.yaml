@@ -11,8 +11,8 @@ states:
       en: Hybrid too hot
       hi: हाइब्रिड बहुत गरम
     summary:
-      en: Switch the car off and let the hybrid system cool.
-      hi: गाड़ी बंद करें और हाइब्रिड सिस्टम को ठंडा होने दें।
+      en: Park, then switch the car off and let the hybrid system cool.
+      hi: गाड़ी खड़ी करें, फिर उसे बंद करके हाइब्रिड सिस्टम को ठंडा होने दें।
     never:
       en: Never open a hot coolant cap or touch the orange cables.
       hi: गरम कूलेंट का ढक्कन कभी न खोलें, न नारंगी तार छुएँ।
@@ -24,10 +24,10 @@ states:
         hi: हैज़र्ड लाइट चालू करें। पक्का करें कि READY बुझा है, वरना इंजन अपने आप चालू हो सकता है।
       - en: Wait clear of traffic until the car cools. Keep the bonnet shut while there is steam. With smoke or a burning smell, move far away and call 112.
         hi: गाड़ी ठंडी होने तक ट्रैफ़िक से हटकर रुकें। जब तक भाप निकल रही हो, बोनट बंद रखें। धुआँ या जलने की गंध हो तो काफ़ी दूर जाकर 112 पर फ़ोन करें।
-      - en: Once it is cool, look for a leak under the car. Without opening its cap, check the level in the hybrid coolant tank. It is separate from the engine's tank.
-        hi: ठंडी होने पर गाड़ी के नीचे लीक देखें। ढक्कन खोले बिना हाइब्रिड की कूलेंट टंकी का लेवल देखें। यह इंजन की कूलेंट टंकी से अलग होती है।
-      - en: Level fine and no leak? Start the car. If the warning has gone, drive on gently.
-        hi: लेवल ठीक है और लीक नहीं है? गाड़ी स्टार्ट करें। चेतावनी हट गई हो तो आराम से आगे चलें।
+      - en: Once it is cool, look for a leak under the car. Without opening its cap, check the level in the hybrid coolant tank. It is separate from the engine's tank. Keep your hands away from the fan.
+        hi: ठंडी होने पर गाड़ी के नीचे लीक देखें। ढक्कन खोले बिना हाइब्रिड की कूलेंट टंकी का लेवल देखें। यह इंजन की कूलेंट टंकी से अलग होती है। हाथ पंखे से दूर रखें।
+      - en: Level fine and no leak? Start the car once it has been off for at least 5 minutes. If the warning has gone, drive on gently.
+        hi: लेवल ठीक है और लीक नहीं है? गाड़ी को कम से कम 5 मिनट बंद रखने के बाद स्टार्ट करें। चेतावनी हट गई हो तो आराम से आगे चलें।
       - en: If coolant is low or leaking, or the warning stays or returns, do not drive. Call the roadside helpline.
         hi: कूलेंट कम हो या लीक हो रहा हो, या चेतावनी बनी रहे या लौट आए, तो गाड़ी न चलाएँ। रोडसाइड हेल्पलाइन पर फ़ोन करें।
 keywords:

@@ -33,10 +33,10 @@ states:
       en: The car has found a fault in its hybrid battery, electric motor or their controls. It may drive normally for now, then lose power or not start again.
       hi: गाड़ी को हाइब्रिड बैटरी, बिजली की मोटर या उनके कंट्रोल में खराबी मिली है। हो सकता है अभी ठीक चले, फिर पावर घट जाए या दोबारा स्टार्ट न हो।
     steps:
-      - en: Pause at a safe place and read the message on the display. Take a photo of it. If it says to stop, do not drive on.
-        hi: सुरक्षित जगह रुककर स्क्रीन का मैसेज पढ़ें। उसकी फ़ोटो ले लें। उसमें रुकने को कहा हो तो आगे न चलाएँ।
+      - en: Park safely, keep the car switched on and read the message on the display. Take a photo of it. If it says to stop, do not drive on.
+        hi: सुरक्षित जगह रुकें और गाड़ी चालू रखकर स्क्रीन का मैसेज पढ़ें। उसकी फ़ोटो ले लें। उसमें रुकने को कहा हो तो आगे न चलाएँ।
       - en: Check the petrol gauge and fill up if it is low. Running on the battery with an empty tank can damage a hybrid.
-        hi: पेट्रोल का मीटर देखें, कम हो तो भरवाएँ। खाली टंकी के साथ बैटरी पर चलाने से हाइब्रिड खराब हो सकती है।
+        hi: पेट्रोल का मीटर देखें, कम हो तो भरवाएँ। खाली टंकी के साथ बैटरी पर चलाने से हाइब्रिड गाड़ी खराब हो सकती है।
       - en: Go to the nearest authorised workshop now. Keep left, and avoid overtaking and ghat roads. If it is far, call the roadside helpline.
         hi: अभी कंपनी की सबसे पास की वर्कशॉप जाएँ। बाएँ चलें, ओवरटेक और घाट की सड़कों से बचें। वर्कशॉप दूर हो तो रोडसाइड हेल्पलाइन पर फ़ोन करें।
       - en: Show the photo, and mention any deep water or signs of rats. A warning that clears on a restart is not repaired.
@@ -56,7 +56,7 @@ states:
     stateKeywords: [power loss, losing power, no power, stop, stopped, buzzer, not starting]
     summary:
       en: The car may lose all power. Get off the road while it still moves.
-      hi: गाड़ी की पूरी पावर जा सकती है। रफ़्तार रहते गाड़ी किनारे लगा लें।
+      hi: गाड़ी की पूरी पावर जा सकती है। उसके रुक जाने से पहले किनारे लगा लें।
     never:
       en: Never touch the orange cables or the hybrid battery. A shock can kill.
       hi: नारंगी तार या हाइब्रिड बैटरी कभी न छुएँ। करंट से जान जा सकती है।

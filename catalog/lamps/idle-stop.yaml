@@ -22,7 +22,7 @@ states:
     stateKeywords: [active]
     summary:
       en: The engine pauses at a halt to save fuel. It restarts by itself.
-      hi: ईंधन बचाने के लिए रुकने पर इंजन बंद होता है। यह खुद स्टार्ट हो जाएगा।
+      hi: तेल बचाने के लिए रुकने पर इंजन बंद होता है। यह खुद स्टार्ट हो जाएगा।
     never:
       en: Never get out or open the bonnet while the engine is paused. Switch off fully first.
       hi: इंजन अपने आप रुका हो तो कभी न उतरें, न बोनट खोलें। पहले गाड़ी पूरी बंद करें।
@@ -34,7 +34,7 @@ states:
         hi: स्टार्ट करने के लिए क्लच दबाएँ। ऑटोमैटिक में रास्ता साफ़ होने पर ब्रेक से पैर हटाएँ।
       - en: To keep the engine running, press the button marked A OFF. Do this in great heat and on waterlogged roads.
         hi: इंजन चालू ही रखना हो तो A OFF लिखा बटन दबाएँ। तेज़ गर्मी में और पानी भरी सड़क पर ऐसा करें।
-      - en: If the light stays amber on every drive, get start-stop and the battery checked.
+      - en: If the light stays yellow on every drive, get start-stop and the battery checked.
         hi: हर बार चलाने पर बत्ती पीली जली रहे तो स्टार्ट-स्टॉप और बैटरी की जाँच कराएँ।
   - id: idle-stop-fault
     severity: caution
@@ -43,10 +43,10 @@ states:
       en: Check start-stop
       hi: स्टार्ट-स्टॉप जाँचें
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber
+      en: Yellow
       hi: पीली
     stateKeywords: [fault]
     summary:
@@ -56,14 +56,14 @@ states:
       en: the red battery light comes on while you drive, or the engine cuts out at speed.
       hi: चलते समय बैटरी की लाल बत्ती जले, या रफ़्तार में इंजन बंद हो जाए।
     meaning:
-      en: Start-stop is not working. If the A OFF button has also lit by itself, the system or a sensor has a fault. In some cars amber only means that it cannot pause the engine just now.
+      en: Start-stop is not working. If the A OFF button has also lit by itself, the system or a sensor has a fault. In some cars yellow only means that it cannot pause the engine just now.
       hi: स्टार्ट-स्टॉप काम नहीं कर रहा। A OFF बटन की बत्ती भी अपने आप जली हो तो सिस्टम या किसी सेंसर में खराबी है। कुछ गाड़ियों में पीली बत्ती सिर्फ़ यह बताती है कि अभी इंजन रोका नहीं जा सकता।
     steps:
       - en: Press the A OFF button, unless it is already lit, so that the engine keeps running at signals.
         hi: A OFF बटन की बत्ती पहले से न जल रही हो तो उसे दबाएँ, ताकि सिग्नल पर इंजन चालू रहे।
       - en: If the engine has paused and will not restart, set the handbrake and select neutral or P. Start it with the key or button as usual.
         hi: इंजन रुक गया हो और खुद स्टार्ट न हो तो हैंडब्रेक लगाएँ और गियर न्यूट्रल या P में डालें। हमेशा की तरह चाबी या बटन से स्टार्ट करें।
-      - en: If it stays amber with a warm engine, doors shut and your seat belt on, have the battery and its sensor tested this week. Mention any recent battery change.
+      - en: If it stays yellow with a warm engine, doors shut and your seat belt on, have the battery and its sensor tested this week. Mention any recent battery change.
         hi: इंजन गरम होने, दरवाज़े बंद होने और सीट बेल्ट लगी होने पर भी बत्ती पीली रहे तो इसी हफ़्ते बैटरी और उसका सेंसर टेस्ट कराएँ। हाल में बैटरी बदली हो तो बताएँ।
 keywords:
   names:

@@ -20,8 +20,8 @@ states:
       en: ACC powers the music and the charging socket. IG ON powers the dashboard and the other electrics too. Both drain the 12-volt battery if left on. PUSH asks you to press the start button.
       hi: ACC में म्यूज़िक और चार्जिंग सॉकेट चलते हैं। IG ON में डैशबोर्ड और बिजली का बाकी सामान भी चलता है। चालू छोड़ने पर दोनों 12 वोल्ट की बैटरी डाउन कर देते हैं। PUSH का मतलब है स्टार्ट बटन दबाएँ।
     steps:
-      - en: To start, select P or neutral and hold the brake. In a manual, press the clutch fully too. Then press the start button.
-        hi: स्टार्ट करने के लिए गियर P या न्यूट्रल में डालें और ब्रेक दबाए रखें। मैनुअल में क्लच भी पूरा दबाएँ। फिर स्टार्ट बटन दबाएँ।
+      - en: To start, select P or neutral and hold the brake. In a manual car, press the clutch fully too. Then press the start button.
+        hi: स्टार्ट करने के लिए गियर P या न्यूट्रल में डालें और ब्रेक दबाए रखें। मैनुअल गियर वाली गाड़ी में क्लच भी पूरा दबाएँ। फिर स्टार्ट बटन दबाएँ।
       - en: To switch off, set the handbrake and select P if you have it. With your feet off the pedals, press the button again until the letters go off.
         hi: बंद करने के लिए हैंडब्रेक लगाएँ और P हो तो गियर उसमें डालें। पेडल से पैर हटाकर, अक्षर बुझने तक बटन फिर से दबाएँ।
     ev:

@@ -59,14 +59,14 @@ states:
       hi: एंटी-थेफ़्ट लॉक आपकी चाबी की चिप नहीं पढ़ पा रहा, या उसमें खराबी है। बत्ती लगातार जल सकती है या जल-बुझ सकती है। चालू गाड़ी आमतौर पर चलती रहती है, पर हो सकता है बंद करने के बाद स्टार्ट न हो।
     steps:
       - en: If the car will not start, switch it fully off. Move other keys, phones and metal tags away from the key, then try again.
-        hi: गाड़ी स्टार्ट न हो तो उसे पूरा बंद करें। दूसरी चाबियाँ, फ़ोन और धातु के छल्ले चाबी से दूर करें, फिर कोशिश करें।
+        hi: गाड़ी स्टार्ट न हो तो उसे पूरा बंद करें। बाकी चाबियाँ, फ़ोन और मेटल के छल्ले चाबी से दूर करें, फिर कोशिश करें।
       - en: With a start button, press the pedal you always press to start, and push the button with the key itself. If the steering is locked, rock it gently as you push.
-        hi: स्टार्ट बटन हो तो वही पेडल दबाएँ जो स्टार्ट करते समय दबाते हैं, और बटन को चाबी से ही दबाएँ। स्टीयरिंग लॉक हो तो बटन दबाते समय उसे हल्का हिलाएँ।
+        hi: स्टार्ट बटन हो तो वही पेडल दबाएँ जो स्टार्ट करते समय दबाते हैं, और बटन को चाबी से ही दबाएँ। स्टीयरिंग लॉक हो तो बटन दबाते समय स्टीयरिंग हल्का हिलाएँ।
       - en: Try the original spare key. A copy cut in the market will not work without a chip matched to your car.
         hi: गाड़ी के साथ मिली दूसरी चाबी आज़माएँ। बाज़ार में बनी डुप्लीकेट चाबी, गाड़ी से मैच की हुई चिप के बिना काम नहीं करेगी।
       - en: 'Still no start? Call the roadside helpline. Tell them if the dashboard is dim or the horn weak: a low 12-volt battery can cause this too.'
         hi: 'अब भी स्टार्ट नहीं हुई? रोडसाइड हेल्पलाइन को फ़ोन करें। डैशबोर्ड की रोशनी या हॉर्न कमज़ोर हो तो बताएँ: 12 वोल्ट की बैटरी डाउन होने से भी ऐसा होता है।'
-      - en: If the car runs with the light on, drive to the maker's workshop today without switching off. Take all your keys, as they may need coding again.
+      - en: If the car runs with the light on, drive to an authorised workshop today without switching off. Take all your keys, as they may need coding again.
         hi: गाड़ी चालू है और बत्ती जल रही है, तो बिना बंद किए आज ही कंपनी की वर्कशॉप जाएँ। सारी चाबियाँ ले जाएँ, उनकी कोडिंग दोबारा करनी पड़ सकती है।
 keywords:
   names:

@@ -23,7 +23,7 @@ states:
       - en: Buy a cell with the same number as the old one, and fit it the same way up. A watch shop or workshop can do it for you.
         hi: पुराने सेल वाले नंबर का ही सेल लें और उसी तरफ़ से लगाएँ। घड़ी की दुकान या वर्कशॉप पर भी बदलवा सकते हैं।
       - en: If the doors will not unlock, slide the metal key out of the remote and use it in the driver's door. The alarm may sound until you start the car.
-        hi: दरवाज़े न खुलें तो रिमोट के अंदर से धातु की चाबी निकालें और ड्राइवर के दरवाज़े में लगाएँ। गाड़ी स्टार्ट होने तक अलार्म बज सकता है।
+        hi: दरवाज़े न खुलें तो रिमोट के अंदर से मेटल की चाबी निकालें और ड्राइवर के दरवाज़े में लगाएँ। गाड़ी स्टार्ट होने तक अलार्म बज सकता है।
       - en: If the car will not start, hold the remote against the start button, or on the spot marked with a key, and start as usual.
         hi: गाड़ी स्टार्ट न हो तो रिमोट को स्टार्ट बटन से, या चाबी के निशान वाली जगह से सटाएँ और हमेशा की तरह स्टार्ट करें।
 keywords:

@@ -56,12 +56,12 @@ states:
       hi: गाड़ी को आपकी चाबी पढ़ने में दिक्कत हो रही है। या तो वह चाबी की चिप नहीं पहचान रही, या रिमोट का सेल कमज़ोर है।
     steps:
       - en: If the car will not start, switch it off and take the key out. Move other keys and metal tags away from it, then try again.
-        hi: गाड़ी स्टार्ट न हो तो उसे बंद करके चाबी निकालें। बाकी चाबियाँ और धातु के छल्ले उससे दूर करें, फिर कोशिश करें।
+        hi: गाड़ी स्टार्ट न हो तो उसे बंद करके चाबी निकालें। बाकी चाबियाँ और मेटल के छल्ले उससे दूर करें, फिर कोशिश करें।
       - en: With a start button, hold the remote against the button and start as usual.
         hi: स्टार्ट बटन हो तो रिमोट को बटन से सटाएँ और हमेशा की तरह स्टार्ट करें।
       - en: Still no start? Try the original spare key, then call the roadside helpline.
         hi: अब भी स्टार्ट नहीं हुई? गाड़ी के साथ मिली दूसरी चाबी आज़माएँ, फिर रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: If the car starts, change the remote's cell today. If the light still flashes, take all your keys to the maker's workshop.
+      - en: If the car starts, change the remote's cell today. If the light still flashes, take all your keys to an authorised workshop.
         hi: गाड़ी स्टार्ट हो जाए तो आज रिमोट का सेल बदलें। बत्ती फिर भी जले-बुझे तो सारी चाबियाँ लेकर कंपनी की वर्कशॉप जाएँ।
 keywords:
   names:

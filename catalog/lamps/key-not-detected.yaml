@@ -15,15 +15,15 @@ states:
       hi: गाड़ी बंद करने से पहले चाबी ढूँढें। स्टार्ट नहीं हो रही? चाबी स्टार्ट बटन से सटाएँ।
     stopIf:
       en: you are not sure the key is in the car. Pull over and look for it, but keep the car switched on.
-      hi: पक्का नहीं है कि चाबी गाड़ी में है। किनारे रुककर ढूँढें, पर गाड़ी चालू ही रखें।
+      hi: पक्का न हो कि चाबी गाड़ी में है। किनारे रुककर ढूँढें, पर गाड़ी चालू ही रखें।
     meaning:
       en: The car cannot sense its smart key. The key is outside, its coin cell is flat, or something is blocking its signal. A running car keeps going, but will not start again without the key.
       hi: गाड़ी को स्मार्ट चाबी का सिग्नल नहीं मिल रहा। चाबी बाहर है, उसका सेल खत्म है, या कोई चीज़ सिग्नल रोक रही है। चालू गाड़ी चलती रहेगी, पर चाबी के बिना दोबारा स्टार्ट नहीं होगी।
     steps:
-      - en: Check that the key is in the car. If it is at home or with someone who got out, go back for it without switching off.
-        hi: देखें कि चाबी गाड़ी में है। वह घर पर या उतर चुके किसी व्यक्ति के पास रह गई हो तो गाड़ी बंद किए बिना लेने जाएँ।
+      - en: Check that the key is in the car. If it is at home or with someone who got out, drive back for it without switching off.
+        hi: देखें कि चाबी गाड़ी में है। वह घर पर या उतर चुकी किसी सवारी के पास रह गई हो तो गाड़ी बंद किए बिना, उसी से चाबी लेने जाएँ।
       - en: Move the key away from phones, chargers, laptops and metal boxes.
-        hi: चाबी को फ़ोन, चार्जर, लैपटॉप और धातु के डिब्बों से दूर करें।
+        hi: चाबी को फ़ोन, चार्जर, लैपटॉप और मेटल के डिब्बों से दूर करें।
       - en: To start with a flat key cell, press the pedal you always press to start, and push the start button with the key itself.
         hi: चाबी का सेल खत्म हो तो वही पेडल दबाएँ जो स्टार्ट करते समय दबाते हैं, और स्टार्ट बटन को चाबी से ही दबाएँ।
       - en: 'Some cars read the key at a marked spot instead: in the cup holder, under the armrest or beside the steering. Hold it there and start.'

@@ -31,7 +31,7 @@ states:
         hi: अलर्ट आए तो आराम से अपनी लेन के बीच में लौटें। गाड़ी बार-बार लेन से हटे, तो रुककर आराम करें।
       - en: Switch it off before road works, narrow ghat roads or faded lines, where it can pull the wrong way.
         hi: सड़क का काम, पतली घाट सड़क या मिटी हुई लाइनें आने से पहले इसे बंद कर दें। वहाँ यह गलत तरफ़ खींच सकता है।
-      - en: If the lamp stays amber, the feature is off, blocked or faulty. Choose that answer above.
+      - en: If the lamp stays yellow, the feature is off, blocked or faulty. Choose that answer above.
         hi: बत्ती लगातार पीली रहे, तो फ़ीचर बंद है, कैमरा ढका है या खराबी है। ऊपर वही जवाब चुनें।
   - id: lane-assist-fault
     severity: caution
@@ -40,14 +40,14 @@ states:
       en: Lane assist off
       hi: लेन असिस्ट बंद
     badge:
-      en: stays amber
+      en: stays yellow
       hi: लगातार पीली
     answer:
-      en: Stays amber
+      en: Stays yellow
       hi: लगातार पीली
     stateKeywords: [off, fault, check, unavailable, malfunction, बंद, खराब, band, kharab]
     summary:
-      en: Switch it on and clean the windscreen. Still amber? Get it checked this week.
+      en: Switch it on and clean the windscreen. Still yellow? Get it checked this week.
       hi: फ़ीचर चालू करें और आगे का शीशा साफ़ करें। फिर भी पीली रहे तो इसी हफ़्ते जाँच कराएँ।
     stopIf:
       en: the steering becomes heavy or pulls hard to one side, or a red steering lamp lights.
@@ -62,7 +62,7 @@ states:
         hi: खड़ी गाड़ी में लेन वाले बटन से या ड्राइवर असिस्टेंस की सेटिंग से फ़ीचर चालू करें।
       - en: Clear dirt and mist from the windscreen near the inside mirror. Check that no FASTag or sticker covers the camera there.
         hi: अंदर वाले मिरर के पास आगे के शीशे से गंदगी और भाप हटाएँ। देखें कि वहाँ कैमरे के सामने फ़ास्टैग या कोई स्टिकर न हो।
-      - en: If it stays amber or keeps returning, have the camera checked within a week. Tell the workshop if the windscreen was replaced.
+      - en: If it stays yellow or keeps returning, have the camera checked within a week. Tell the workshop if the windscreen was replaced.
         hi: बत्ती पीली रहे या बार-बार आए, तो एक हफ़्ते के अंदर कैमरे की जाँच कराएँ। आगे का शीशा बदला हो, तो वर्कशॉप को बताएँ।
 keywords:
   names:

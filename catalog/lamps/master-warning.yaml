@@ -23,10 +23,10 @@ states:
       en: Master warning
       hi: मास्टर वॉर्निंग
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber or yellow
+      en: Yellow or orange
       hi: पीला या नारंगी
     summary:
       en: Slow down. Read the message on the display when it is safe.
@@ -36,7 +36,7 @@ states:
       hi: तिकोना निशान लाल हो, साथ में कोई लाल चेतावनी जले, या मैसेज रुकने को कहे।
     meaning:
       en: Steady or flashing, this triangle points to a message or another lamp. The cause can be small, like a blown bulb or a dirty sensor, or a real fault. The message decides how urgent it is.
-      hi: लगातार जले या जले-बुझे, यह तिकोना निशान किसी मैसेज या दूसरी बत्ती की तरफ़ ध्यान दिलाता है। वजह छोटी हो सकती है, जैसे फ़्यूज़ बल्ब या गंदा सेंसर, या कोई असली खराबी। कितनी जल्दी है, यह मैसेज से तय होता है।
+      hi: लगातार जले या जले-बुझे, यह तिकोना निशान किसी मैसेज या दूसरी बत्ती की तरफ़ ध्यान दिलाता है। वजह छोटी हो सकती है, जैसे फ़्यूज़ बल्ब या गंदा सेंसर, या कोई असली खराबी। बात कितनी ज़रूरी है, यह मैसेज से तय होता है।
     steps:
       - en: Park somewhere safe and read the display. If the message has gone, look for a warnings page with the display or steering buttons.
         hi: सुरक्षित जगह गाड़ी खड़ी करके डिस्प्ले पढ़ें। मैसेज हट गया हो, तो डिस्प्ले या स्टीयरिंग के बटनों से चेतावनियों वाला पेज ढूँढें।
@@ -67,8 +67,8 @@ states:
     steps:
       - en: Switch on the hazard lights. If there is smoke or a smell of burning, get everyone far from the car and traffic, and call 112.
         hi: हैज़र्ड लाइट जलाएँ। धुआँ या जलने की गंध हो, तो सबको गाड़ी और ट्रैफ़िक से काफ़ी दूर ले जाएँ और 112 पर फ़ोन करें।
-      - en: Note the message and any lamp that came with the triangle. Look that lamp up here and follow its steps.
-        hi: तिकोने निशान के साथ आया मैसेज और बत्ती नोट करें। वह बत्ती यहाँ खोजें और उसकी सलाह मानें।
+      - en: No smoke or smell? Read the message. If the display is dark, switch on the ignition without starting. If a lamp came with the triangle, look it up here and follow its steps.
+        hi: धुआँ या गंध नहीं है? मैसेज पढ़ें। डिस्प्ले बंद हो तो गाड़ी स्टार्ट किए बिना इग्निशन ऑन करें। तिकोने निशान के साथ कोई बत्ती जली थी, तो उसे यहाँ खोजें और उसकी सलाह मानें।
       - en: If it was only a door, a seat belt or the parking brake, put that right. Drive on once the triangle stays off.
         hi: बात सिर्फ़ दरवाज़े, सीट बेल्ट या पार्किंग ब्रेक की थी, तो उसे ठीक करें। निशान बुझा रहे तभी आगे चलें।
       - en: For any other cause, or if you cannot find one, call the roadside helpline and wait clear of traffic. A restart may hide the warning but does not repair the fault.

@@ -14,17 +14,17 @@ states:
       en: Drive gently and get the engine oil changed today.
       hi: आराम से चलाएँ और आज ही इंजन ऑयल बदलवाएँ।
     stopIf:
-      en: a red oil can stays lit, or flashes with no oil change message, or the engine rattles.
-      hi: ऑयल की लाल कुप्पी लगातार जले, या ऑयल बदलने के मैसेज के बिना जले-बुझे, या इंजन खड़खड़ाए।
+      en: the red oil lamp stays lit, or flashes with no oil change message, or the engine rattles.
+      hi: ऑयल की लाल बत्ती लगातार जले, या ऑयल बदलने के मैसेज के बिना जले-बुझे, या इंजन खड़खड़ाए।
     never:
       en: Never add oil just to clear this lamp. The old oil must be drained.
       hi: सिर्फ़ यह बत्ती बुझाने के लिए ऑयल कभी न डालें। पुराना ऑयल निकलवाना ज़रूरी है।
     meaning:
-      en: The car has worked out that its engine oil is worn. Short trips and city traffic can bring this on before the service date. Some diesels show it by flashing the ordinary oil can. If you ignore it, the car may cut its power.
-      hi: गाड़ी के हिसाब से इंजन ऑयल पुराना हो चुका है। छोटे सफ़र और शहर के ट्रैफ़िक में यह सर्विस की तारीख से पहले भी हो सकता है। कुछ डीज़ल गाड़ियों में इसके लिए ऑयल की आम कुप्पी ही जलती-बुझती है। टालने पर गाड़ी पावर घटा सकती है।
+      en: The car has worked out that its engine oil is worn. Short trips and city traffic can bring this on before the service date. Some diesels show it by flashing the ordinary oil lamp. If you ignore it, the car may cut its power.
+      hi: गाड़ी के हिसाब से इंजन ऑयल पुराना हो चुका है। छोटे सफ़र और शहर के ट्रैफ़िक में यह सर्विस की तारीख से पहले भी हो सकता है। कुछ डीज़ल गाड़ियों में इसके लिए ऑयल की आम बत्ती ही जलती-बुझती है। टालने पर गाड़ी पावर घटा सकती है।
     steps:
-      - en: A flashing red oil can means low oil pressure on many cars. Unless your display or manual says it means an oil change, stop, switch off and call the roadside helpline.
-        hi: कई गाड़ियों में जलती-बुझती लाल कुप्पी का मतलब ऑयल प्रेशर कम होना है। डिस्प्ले या मैनुअल इसका मतलब ऑयल बदलना न बताए, तो रुकें, इंजन बंद करें और रोडसाइड हेल्पलाइन को फ़ोन करें।
+      - en: A flashing red oil lamp means low oil pressure on many cars. Unless your display or manual says it means an oil change, stop, switch off and call the roadside helpline.
+        hi: कई गाड़ियों में ऑयल की जलती-बुझती लाल बत्ती का मतलब ऑयल प्रेशर कम होना है। डिस्प्ले या मैनुअल में यह न लिखा हो कि यह ऑयल बदलने का रिमाइंडर है, तो रुकें, इंजन बंद करें और रोडसाइड हेल्पलाइन को फ़ोन करें।
       - en: If it is the oil change reminder, drive to a workshop today. Avoid high speed and heavy loads on the way.
         hi: यह ऑयल बदलने का रिमाइंडर ही है, तो आज वर्कशॉप जाएँ। रास्ते में तेज़ रफ़्तार और भारी वज़न से बचें।
       - en: Ask for new oil of the grade in your manual, and a new oil filter.

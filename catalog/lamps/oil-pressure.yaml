@@ -22,14 +22,14 @@ states:
     steps:
       - en: Switch on the hazard lights. Stand clear of traffic and wait a few minutes for the oil to settle.
         hi: हैज़र्ड लाइट जलाएँ। ट्रैफ़िक से दूर खड़े हों और ऑयल नीचे बैठने के लिए कुछ मिनट रुकें।
-      - en: Look under the car for dripping oil. If it is leaking, do not start the engine. Call the roadside helpline for a tow.
-        hi: देखें कि गाड़ी के नीचे ऑयल तो नहीं टपक रहा। लीक हो तो इंजन स्टार्ट न करें। टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: No leak? Pull out the dipstick, the rod with a ring handle on the engine. Wipe it, push it fully in, pull it out and read the level. Take care, the engine is hot.
-        hi: लीक नहीं है? इंजन पर लगी छल्ले वाली छड़ (डिपस्टिक) निकालें। पोंछें, पूरी अंदर डालें, फिर निकालकर लेवल देखें। ध्यान रखें, इंजन गरम है।
+      - en: From the side away from traffic, look under the car for dripping oil. If it is leaking, do not start the engine. Call the roadside helpline for a tow.
+        hi: जिस तरफ़ ट्रैफ़िक न हो, उधर से देखें कि गाड़ी के नीचे ऑयल तो नहीं टपक रहा। लीक हो तो इंजन स्टार्ट न करें। टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें।
+      - en: No leak? Open the bonnet and keep your hands away from hot parts and the fan. Pull out the dipstick, the rod with a ring handle. Wipe it, push it fully in, pull it out and read the level.
+        hi: लीक नहीं है? बोनट खोलें और हाथ गरम हिस्सों और पंखे से दूर रखें। छल्ले वाली छड़ (डिपस्टिक) निकालें। पोंछें, पूरी अंदर डालें, फिर निकालकर लेवल देखें।
       - en: Low? Add the oil your manual names, a little at a time, not above the top mark. If the level was fine or you have no oil, do not start. Get a tow.
         hi: ऑयल कम है? मैनुअल में लिखा ऑयल थोड़ा-थोड़ा डालें, ऊपर के निशान से ज़्यादा नहीं। लेवल पहले से ठीक था या ऑयल पास नहीं है, तो स्टार्ट न करें। टो कराएँ।
-      - en: Start only after topping up. If the lamp stays on or the engine rattles, switch off at once and get a tow. Otherwise drive gently to the nearest workshop to find where the oil went.
-        hi: ऑयल डालने के बाद ही स्टार्ट करें। बत्ती जली रहे या इंजन खड़खड़ाए, तो तुरंत बंद करके टो कराएँ। वरना आराम से सबसे पास की वर्कशॉप जाएँ और पता कराएँ कि ऑयल क्यों घटा।
+      - en: Topped up? Ask the roadside helpline before you start. If the lamp then stays on or the engine rattles, switch off at once and get a tow. Otherwise drive gently to the nearest workshop.
+        hi: ऑयल डाल दिया? स्टार्ट करने से पहले रोडसाइड हेल्पलाइन से पूछ लें। स्टार्ट करने पर बत्ती जली रहे या इंजन खड़खड़ाए, तो तुरंत बंद करके टो कराएँ। वरना आराम से सबसे पास की वर्कशॉप जाएँ।
 keywords:
   names:
     [

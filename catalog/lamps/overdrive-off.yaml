@@ -25,7 +25,7 @@ states:
       hi: टॉप गियर बंद है। उसे चालू करने के लिए गियर लीवर का O/D बटन दबाएँ।
     meaning:
       en: Overdrive is the automatic gearbox's highest gear. Its small button is easy to press by mistake. With it off, the engine is louder at speed and uses more fuel.
-      hi: ओवरड्राइव ऑटोमैटिक गियरबॉक्स का सबसे ऊपर का गियर है। इसका छोटा बटन गलती से आसानी से दब जाता है। यह बंद हो तो रफ़्तार में इंजन ज़्यादा आवाज़ करता है और ज़्यादा ईंधन खाता है।
+      hi: ओवरड्राइव ऑटोमैटिक गियरबॉक्स का सबसे ऊपर का गियर है। इसका छोटा बटन गलती से आसानी से दब जाता है। यह बंद हो तो रफ़्तार में इंजन ज़्यादा आवाज़ करता है और ज़्यादा तेल खाता है।
     steps:
       - en: For normal roads, press the small button on the side of the gear lever so that the light goes off.
         hi: आम सड़क पर गियर लीवर के बगल का छोटा बटन दबाएँ, ताकि बत्ती बुझ जाए।

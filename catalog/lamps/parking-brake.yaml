@@ -54,7 +54,7 @@ states:
     stateKeywords: [flashing, blinking, जल-बुझ, jal bujh]
     summary:
       en: While parked, apply and release it again. Still flashing? Workshop today.
-      hi: खड़ी गाड़ी में ब्रेक फिर से लगाकर हटाएँ। अब भी जले-बुझे तो आज ही वर्कशॉप जाएँ।
+      hi: खड़ी गाड़ी में पार्किंग ब्रेक फिर से लगाकर हटाएँ। अब भी जले-बुझे तो आज ही वर्कशॉप जाएँ।
     stopIf:
       en: the car drags, you smell burning, or (P) or the red (!) stays steadily lit after you release the brake.
       hi: गाड़ी जकड़ी हुई चले, जलने की बू आए, या ब्रेक हटाने के बाद भी (P) या लाल (!) लगातार जलती रहे।
@@ -73,7 +73,7 @@ states:
         hi: 'अब भी जले-बुझे तो पैदल की रफ़्तार पर देखें कि गाड़ी खुलकर चल रही है या नहीं। जकड़ी लगे तो ज़ोर न लगाएँ: रोडसाइड हेल्पलाइन को फ़ोन करें।'
       - en: If it rolls freely, drive gently to a workshop today. Ask for a check of the parking brake and the 12 V battery.
         hi: खुलकर चले तो आराम से चलाकर आज ही वर्कशॉप जाएँ। पार्किंग ब्रेक और 12 V बैटरी की जाँच कराएँ।
-      - en: Until then, park on level ground in P or first gear, with stones on both sides of a wheel.
+      - en: Until then, park on level ground in P or first gear, with stones in front of and behind a wheel.
         hi: तब तक गाड़ी समतल जगह पर P या पहले गियर में खड़ी करें, और एक पहिये के आगे-पीछे पत्थर लगाएँ।
   - id: parking-brake-released
     severity: stop
@@ -91,7 +91,7 @@ states:
       [released, stays on, still on, stuck, not releasing, dragging, jam, जाम, hatane ke baad]
     summary:
       en: Slow down early. Do not drive until this lamp goes out.
-      hi: पहले से रफ़्तार घटाएँ। यह बत्ती बुझने तक गाड़ी न चलाएँ।
+      hi: रफ़्तार काफ़ी पहले घटा लें। यह बत्ती बुझने तक गाड़ी न चलाएँ।
     never:
       en: Never force the car to move against a stuck brake. The heat can start a fire.
       hi: जाम ब्रेक में गाड़ी ज़बरदस्ती कभी न चलाएँ। गरमी से आग लग सकती है।
@@ -99,16 +99,16 @@ states:
       en: The parking brake may not have let go. Where (P) and (!) are one lamp, as in many Hyundai and Kia cars, it can also mean low brake fluid or failing brakes.
       hi: हो सकता है पार्किंग ब्रेक छूटा न हो। जहाँ (P) और (!) एक ही बत्ती हैं, जैसे कई Hyundai और Kia गाड़ियों में, वहाँ ब्रेक फ़्लूइड कम या ब्रेक फ़ेल भी हो सकते हैं।
     steps:
-      - en: Turn on the hazard lights. Let passengers out on the side away from traffic.
-        hi: हैज़र्ड लाइट चालू करें। सवारियों को उस तरफ़ से उतारें जिधर ट्रैफ़िक न हो।
-      - en: With your foot on the brake, restart, then apply and fully release the parking brake. Go on only if the lamp goes out, the pedal is firm and nothing smells burnt.
-        hi: पैर ब्रेक पर रखकर फिर स्टार्ट करें, और पार्किंग ब्रेक लगाकर पूरा हटाएँ। आगे तभी बढ़ें जब बत्ती बुझ जाए, पेडल टाइट हो और जलने की बू न आए।
-      - en: 'Otherwise apply it again, switch off and leave the car in P or first gear. Do not touch the wheels: they may be very hot.'
-        hi: 'वरना उसे फिर लगाएँ, गाड़ी बंद करें और P या पहले गियर में छोड़ें। पहियों को न छुएँ: वे बहुत गरम हो सकते हैं।'
-      - en: Call the roadside helpline. Say that the rear wheels may be locked, so that they send a flatbed truck.
-        hi: रोडसाइड हेल्पलाइन को फ़ोन करें। बताएँ कि पिछले पहिये जाम हो सकते हैं, ताकि वे फ़्लैटबेड ट्रक भेजें।
-      - en: Have the brake fluid, the rear brakes and the parking brake switch checked today, even if the lamp went out.
-        hi: बत्ती बुझ गई हो तब भी आज ही ब्रेक फ़्लूइड, पिछले ब्रेक और पार्किंग ब्रेक का स्विच जँचवाएँ।
+      - en: Turn on the hazard lights and select P or first gear. Let passengers out on the side away from traffic.
+        hi: हैज़र्ड लाइट चालू करें और गाड़ी P या पहले गियर में डालें। सवारियों को उस तरफ़ से उतारें जिधर ट्रैफ़िक न हो।
+      - en: Parking brake stuck or partly on? Restart in P or neutral, foot on the brake, then apply and fully release it. Go on only if the lamp goes out, the pedal is firm and nothing smells burnt.
+        hi: पार्किंग ब्रेक अटका या आधा लगा है? पैर ब्रेक पर रखकर P या न्यूट्रल में फिर स्टार्ट करें, और पार्किंग ब्रेक लगाकर पूरा हटाएँ। आगे तभी बढ़ें जब बत्ती बुझ जाए, पेडल टाइट हो और जलने की बू न आए।
+      - en: 'Otherwise apply the parking brake, switch off and leave the car in P or first gear. Do not touch the wheels: they may be very hot.'
+        hi: 'वरना पार्किंग ब्रेक लगाएँ, गाड़ी बंद करें और P या पहले गियर में छोड़ें। पहियों को न छुएँ: वे बहुत गरम हो सकते हैं।'
+      - en: Call the roadside helpline. Say that the brakes may have failed or the rear wheels may be locked, so that they send a flatbed truck.
+        hi: रोडसाइड हेल्पलाइन को फ़ोन करें। बताएँ कि ब्रेक फ़ेल या पिछले पहिये जाम हो सकते हैं, ताकि वे फ़्लैटबेड ट्रक भेजें।
+      - en: Even if the lamp went out, go straight to the nearest workshop. Have the brake fluid, the rear brakes and the parking brake switch checked.
+        hi: बत्ती बुझ गई हो तब भी सीधे सबसे पास की वर्कशॉप जाएँ। ब्रेक फ़्लूइड, पिछले ब्रेक और पार्किंग ब्रेक का स्विच जँचवाएँ।
 keywords:
   names:
     [

@@ -22,7 +22,7 @@ states:
     stateKeywords: [steady, solid, लगातार, lagatar]
     summary:
       en: Park slowly and look around. Faster beeps mean you are closer.
-      hi: धीरे-धीरे, चारों तरफ़ देखकर पार्क करें। बीप जितनी तेज़, चीज़ उतनी पास।
+      hi: धीरे-धीरे, चारों तरफ़ देखकर पार्क करें। बीप जितनी जल्दी-जल्दी बजे, चीज़ उतनी पास।
     meaning:
       en: The bumper sensors are on, and beep when something is near. If the symbol shows OFF, they are switched off and will not beep.
       hi: बंपर के सेंसर चालू हैं और पास में कुछ होने पर बीप करते हैं। निशान के साथ OFF लिखा हो, तो सेंसर बंद हैं और बीप नहीं करेंगे।
@@ -30,7 +30,7 @@ states:
       - en: 'Brake when the beeps become one long tone. Look for yourself too: the sensors can miss children, thin poles and open drains.'
         hi: 'बीप लगातार एक आवाज़ बन जाए, तो ब्रेक लगाएँ। खुद भी देखें: बच्चे, पतले खंभे और खुली नालियाँ सेंसर से छूट सकती हैं।'
       - en: If it shows OFF, switch the sensors on with the button that has a P and waves, or in the settings.
-        hi: OFF दिखे, तो P और तरंगों वाले बटन से या सेटिंग से सेंसर चालू करें।
+        hi: OFF दिखे, तो P और लहरों वाले बटन से या सेटिंग से सेंसर चालू करें।
       - en: Flashing, a fault message, or beeping with nothing near means a dirty or faulty sensor. Choose that answer above.
         hi: बत्ती जले-बुझे, खराबी का मैसेज आए, या पास में कुछ न होने पर बीप बजे, तो सेंसर गंदा या खराब है। ऊपर वही जवाब चुनें।
   - id: parking-sensor-fault

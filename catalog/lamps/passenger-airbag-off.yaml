@@ -15,6 +15,9 @@ states:
     summary:
       en: Switch it back on before an adult rides in the front passenger seat.
       hi: आगे की सवारी वाली सीट पर कोई बड़ा बैठे, उससे पहले इसे फिर चालू करें।
+    never:
+      en: Never switch it on with a rear-facing child seat in front. The airbag can kill the child.
+      hi: आगे की सीट पर पीछे मुँह वाली चाइल्ड सीट लगी हो तो इसे कभी चालू न करें। एयरबैग से बच्चे की जान जा सकती है।
     meaning:
       en: The front passenger's airbag will not open in a crash. It has been switched off, or the car senses an empty seat or a child seat.
       hi: आगे की सवारी का एयरबैग टक्कर में नहीं खुलेगा। उसे बंद किया गया है, या गाड़ी को सीट खाली या उस पर चाइल्ड सीट लग रही है।

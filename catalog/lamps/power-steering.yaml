@@ -17,30 +17,30 @@ states:
       en: feels normal
       hi: ठीक घूमता है
     answer:
-      en: Amber, steers normally
+      en: Yellow, steers normally
       hi: पीली, स्टीयरिंग ठीक घूमता है
     stateKeywords: [normal, feels fine, steers fine, ठीक, theek]
     summary:
-      en: Slow down and keep both hands on the wheel. Get it checked today.
+      en: Slow down and keep both hands on the steering. Get it checked today.
       hi: रफ़्तार कम करें और दोनों हाथ स्टीयरिंग पर रखें। आज ही जाँच कराएँ।
     stopIf:
-      en: the steering turns heavy, jerks or pulls, this lamp is red, or the red battery lamp lights too.
+      en: the steering becomes heavy, jerks or pulls, this lamp is red, or the red battery lamp lights too.
       hi: स्टीयरिंग भारी हो जाए, झटका दे या खिंचे, यह बत्ती लाल हो, या बैटरी की लाल बत्ती भी जले।
     never:
       en: Never switch the car off while it is moving to clear the lamp. The steering can lock.
       hi: बत्ती बुझाने के लिए चलती गाड़ी कभी बंद न करें। स्टीयरिंग लॉक हो सकता है।
     meaning:
-      en: The system that makes the steering light has a fault. You can still steer, but the wheel may turn heavy without warning, most of all at low speed.
+      en: The system that makes the steering easy to turn has a fault. You can still steer, but it may become heavy without warning, most of all at low speed.
       hi: स्टीयरिंग को हल्का रखने वाले सिस्टम में खराबी है। गाड़ी मुड़ेगी, पर स्टीयरिंग अचानक भारी हो सकता है, ख़ासकर कम रफ़्तार पर।
     steps:
-      - en: Take turns slowly, and be ready to use more force.
+      - en: Take bends slowly, and be ready to use more force.
         hi: मोड़ धीरे लें, और ज़्यादा ज़ोर लगाने को तैयार रहें।
       - en: Park somewhere safe and switch off for a few minutes. A lot of turning while parking can overheat the steering motor, and rest cools it.
         hi: सुरक्षित जगह रुककर गाड़ी कुछ मिनट बंद रखें। पार्किंग में बार-बार घुमाने से स्टीयरिंग की मोटर गरम हो सकती है, और रुकने से ठंडी हो जाती है।
-      - en: Start again and turn the wheel both ways before you move. Go on only if it turns as usual.
+      - en: Start again and turn the steering both ways before you move. Go on only if it turns as usual.
         hi: फिर स्टार्ट करें और चलने से पहले स्टीयरिंग दोनों तरफ़ घुमाएँ। हमेशा की तरह घूमे, तभी आगे बढ़ें।
-      - en: Go to a workshop today, avoiding high speed and ghat roads. A lamp that clears on a restart does not prove that the fault is gone.
-        hi: तेज़ रफ़्तार और पहाड़ी रास्तों से बचते हुए आज ही वर्कशॉप जाएँ। दोबारा स्टार्ट करने पर बत्ती बुझने का मतलब यह नहीं कि खराबी चली गई।
+      - en: Go straight to a workshop, avoiding high speed and ghat roads. A lamp that clears on a restart does not prove that the fault is gone.
+        hi: तेज़ रफ़्तार और घाट की सड़कों से बचते हुए सीधे वर्कशॉप जाएँ। दोबारा स्टार्ट करने पर बत्ती बुझने का मतलब यह नहीं कि खराबी चली गई।
       - en: Ask them to test the 12 V battery, the steering fuse and the wiring first. Mention any jump start, deep water or signs of rats.
         hi: पहले 12 V बैटरी, स्टीयरिंग का फ़्यूज़ और तार जाँचने को कहें। जंप स्टार्ट किया हो, गहरे पानी से निकले हों या चूहों के निशान दिखे हों तो बताएँ।
   - id: power-steering-heavy
@@ -58,8 +58,8 @@ states:
     stateKeywords:
       [heavy, hard, stiff, tight, jam, jerks, भारी, टाइट, सख़्त, जाम, bhari, bhaari, sakht, kadak]
     summary:
-      en: Grip with both hands and slow down. The car steers, but needs force.
-      hi: दोनों हाथों से पकड़ें और रफ़्तार घटाएँ। गाड़ी मुड़ेगी, पर ज़ोर लगेगा।
+      en: Grip the steering with both hands and slow down. It turns, but needs force.
+      hi: स्टीयरिंग दोनों हाथों से पकड़ें और रफ़्तार घटाएँ। वह घूमेगा, पर ज़ोर लगेगा।
     never:
       en: Never switch off or take out the key until the car has stopped. The steering can lock.
       hi: गाड़ी पूरी रुकने से पहले उसे कभी बंद न करें, न चाबी निकालें। स्टीयरिंग लॉक हो सकता है।
@@ -69,13 +69,13 @@ states:
     steps:
       - en: Turn on the hazard lights and apply the handbrake. Have passengers wait well away from traffic.
         hi: हैज़र्ड लाइट चालू करें और हैंडब्रेक लगाएँ। सवारियों को ट्रैफ़िक से दूर खड़ा करें।
-      - en: If it is safe, look for a flat front tyre or greasy fluid under the front of the car. Either can make steering heavy. Do not drive on with either.
-        hi: सुरक्षित हो तो देखें कि अगला टायर बैठा तो नहीं, या आगे नीचे कुछ चिकना तो नहीं टपक रहा। दोनों से स्टीयरिंग भारी हो सकता है। इनमें से कुछ भी हो तो गाड़ी न चलाएँ।
-      - en: If you find neither, wait a few minutes and start the car once. Turn the wheel both ways while standing still.
+      - en: If it is safe, look for a flat front tyre or greasy fluid under the front of the car. Either can make steering heavy. If you find one, do not drive on. Call the roadside helpline.
+        hi: सुरक्षित हो तो देखें कि आगे का टायर बैठा तो नहीं, या आगे नीचे कुछ चिकना तो नहीं टपक रहा। दोनों से स्टीयरिंग भारी हो सकता है। इनमें से कुछ भी हो तो गाड़ी न चलाएँ। रोडसाइड हेल्पलाइन को फ़ोन करें।
+      - en: If you find neither, wait a few minutes and start the car once. Turn the steering both ways while standing still.
         hi: दोनों में से कुछ न मिले तो कुछ मिनट रुककर गाड़ी एक बार स्टार्ट करें। खड़ी गाड़ी में स्टीयरिंग दोनों तरफ़ घुमाएँ।
       - en: If it is still heavy or jerky, or this lamp or the red battery lamp stays lit, switch off. Call the roadside helpline for a tow truck, not a rope tow.
         hi: अब भी भारी हो या झटका दे, या यह बत्ती या बैटरी की लाल बत्ती जलती रहे, तो गाड़ी बंद करें। रोडसाइड हेल्पलाइन से टो ट्रक बुलाएँ, रस्सी से टो न कराएँ।
-      - en: If the lamp is out and the steering is light again, drive slowly to the nearest workshop. It is not repaired, and can fail again in a turn.
+      - en: If the lamp is out and the steering turns easily again, drive slowly to the nearest workshop. It is not repaired, and can fail again in a turn.
         hi: बत्ती बुझ जाए और स्टीयरिंग फिर हल्का हो जाए तो धीरे चलाकर सबसे पास की वर्कशॉप जाएँ। खराबी ठीक नहीं हुई है, और मोड़ पर फिर आ सकती है।
 keywords:
   names:

@@ -14,11 +14,11 @@ states:
       en: Drive gently and get it scanned today. Power may drop.
       hi: आराम से चलाएँ और आज ही स्कैन कराएँ। पावर घट सकती है।
     stopIf:
-      en: the engine shakes or cuts out, a red warning joins it, or you cannot keep up with traffic.
-      hi: इंजन काँपे या बंद हो जाए, साथ में कोई लाल चेतावनी जले, या गाड़ी ट्रैफ़िक के साथ न चल पाए।
+      en: the engine shakes or cuts out, the check engine lamp flashes, a red warning joins it, or you cannot keep up with traffic.
+      hi: इंजन काँपे या बंद हो जाए, चेक इंजन की बत्ती जले-बुझे, साथ में कोई लाल चेतावनी जले, या गाड़ी ट्रैफ़िक के साथ न चल पाए।
     meaning:
       en: The computer that runs the engine has found a fault in a sensor, the wiring or the fuel supply. Despite the spanner, on most cars this is not a routine service reminder. Some manuals call it the check engine lamp.
-      hi: इंजन चलाने वाले कंप्यूटर ने किसी सेंसर, वायरिंग या तेल की सप्लाई में खराबी पकड़ी है। पाना बना होने पर भी ज़्यादातर गाड़ियों में यह आम सर्विस का रिमाइंडर नहीं है। कुछ मैनुअल इसे चेक इंजन लैंप कहते हैं।
+      hi: इंजन चलाने वाले कंप्यूटर ने किसी सेंसर, वायरिंग या पेट्रोल-डीज़ल की सप्लाई में खराबी पकड़ी है। पाना बना होने पर भी ज़्यादातर गाड़ियों में यह आम सर्विस का रिमाइंडर नहीं है। कुछ मैनुअल इसे चेक इंजन लैंप कहते हैं।
     steps:
       - en: Keep a moderate speed and avoid overtaking. The accelerator may respond less than usual.
         hi: रफ़्तार मध्यम रखें और ओवरटेक से बचें। एक्सेलरेटर रोज़ से कम असर कर सकता है।
@@ -28,8 +28,8 @@ states:
         hi: आज ही वर्कशॉप में फ़ॉल्ट कोड पढ़वाएँ। दोबारा स्टार्ट करने से बत्ती बुझ जाए तब भी जाएँ, क्योंकि उससे कुछ ठीक नहीं होता।
       - en: Mention any recent engine wash, waterlogged road, new accessory or signs of rats under the bonnet.
         hi: हाल में इंजन धुलवाया हो, भरे पानी से निकले हों, नई एक्सेसरी लगवाई हो या बोनट में चूहों के निशान हों, तो बताएँ।
-      - en: If the car will not start, try the spare key once. Do not try at all if it stalled in water. Then call the roadside helpline.
-        hi: गाड़ी स्टार्ट न हो, तो एक बार दूसरी चाबी आज़माएँ। पानी में बंद हुई हो तो बिल्कुल कोशिश न करें। फिर रोडसाइड हेल्पलाइन को फ़ोन करें।
+      - en: If the car stalled in water, do not try to start it. If it will not start for another reason, try the spare key once. Still stuck? Call the roadside helpline.
+        hi: गाड़ी पानी में बंद हुई हो, तो स्टार्ट करने की कोशिश न करें। किसी और वजह से स्टार्ट न हो, तो एक बार दूसरी चाबी आज़माएँ। अब भी फँसे हैं? रोडसाइड हेल्पलाइन को फ़ोन करें।
 keywords:
   names:
     [

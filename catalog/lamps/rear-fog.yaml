@@ -14,7 +14,7 @@ states:
       en: The rear fog lamp is on. Use it only when you can see very little.
       hi: पीछे का फ़ॉग लैंप चालू है। इसे तभी जलाएँ जब बहुत कम दिख रहा हो।
     meaning:
-      en: A very bright red light at the back is on, so that drivers behind can see you in thick fog. The symbol is amber only as a reminder. Many cars have this light on one side alone.
+      en: A very bright red light at the back is on, so that drivers behind can see you in thick fog. The symbol is yellow only as a reminder. Many cars have this light on one side alone.
       hi: पीछे एक बहुत तेज़ लाल लाइट जल रही है, ताकि घने कोहरे में पीछे वाले आपको देख सकें। निशान सिर्फ़ याद दिलाने के लिए पीला है। कई गाड़ियों में यह लाइट एक ही तरफ़ होती है।
     steps:
       - en: Switch it off when the fog lifts. It dazzles the driver behind and makes your brake lights hard to notice.

@@ -22,7 +22,7 @@ states:
     stateKeywords: [full, full charge, battery full, cold]
     summary:
       en: Use the brake pedal early. The car slows less by itself.
-      hi: ब्रेक पेडल पहले से दबाएँ। गाड़ी अपने आप कम धीमी होगी।
+      hi: ब्रेक पेडल थोड़ा पहले दबाएँ। गाड़ी अपने आप कम धीमी होगी।
     stopIf:
       en: the (!) lamp is red, the pedal feels hard or sinks, or the brakes feel weak or smell burnt.
       hi: (!) बत्ती लाल हो, पेडल कड़ा लगे या धँसे, या ब्रेक कमज़ोर लगें या उनसे जलने की गंध आए।
@@ -51,13 +51,13 @@ states:
     stateKeywords: [fault, stays on, malfunction]
     summary:
       en: Slow down and brake early. Get the brakes checked today.
-      hi: धीरे चलाएँ और ब्रेक पहले से लगाएँ। आज ही ब्रेक चेक कराएँ।
+      hi: धीरे चलाएँ और ब्रेक थोड़ा पहले लगाएँ। आज ही ब्रेक चेक कराएँ।
     stopIf:
       en: a red (!) lamp lights, a message says stop, the pedal feels hard or sinks, or the brakes feel weak.
       hi: लाल (!) बत्ती जले, मैसेज रुकने को कहे, पेडल कड़ा लगे या धँसे, या ब्रेक कमज़ोर लगें।
     meaning:
       en: The motor may not be helping to slow the car (regen), or another electronic brake aid has a fault. The ordinary brakes should still work, but the pedal may feel different and stops may take longer.
-      hi: हो सकता है मोटर गाड़ी धीमी करने में मदद (रीजेन) न कर रही हो, या ब्रेक के किसी और इलेक्ट्रॉनिक हिस्से में खराबी हो। सादे ब्रेक काम करने चाहिए, पर पेडल अलग लग सकता है और रुकने में ज़्यादा दूरी लग सकती है।
+      hi: हो सकता है मोटर गाड़ी धीमी करने में मदद (रीजेन) न कर रही हो, या ब्रेक के किसी और इलेक्ट्रॉनिक हिस्से में खराबी हो। आम ब्रेक काम करने चाहिए, पर पेडल अलग लग सकता है और रुकने में ज़्यादा दूरी लग सकती है।
     steps:
       - en: With no one close behind, try the brakes gently at low speed. If they feel weak, park and call the roadside helpline.
         hi: पीछे पास में कोई न हो तब कम रफ़्तार पर हल्के से ब्रेक आज़माएँ। कमज़ोर लगें तो गाड़ी खड़ी करके रोडसाइड हेल्पलाइन पर फ़ोन करें।
@@ -65,7 +65,7 @@ states:
         hi: ज़्यादा दूरी रखें और पेडल से ही गाड़ी धीमी करें। वन-पेडल ड्राइविंग, क्रूज़ कंट्रोल या हिल होल्ड के भरोसे न रहें।
       - en: Avoid long ghat descents. Without the motor's help, the brakes can overheat.
         hi: घाट की लंबी ढलान से बचें। मोटर की मदद के बिना ब्रेक बहुत गरम हो सकते हैं।
-      - en: Go to an authorised workshop today, even if the lamp clears on a restart. Say that the amber brake lamp came on.
+      - en: Go to an authorised workshop today, even if the lamp clears on a restart. Say that the yellow brake lamp came on.
         hi: दोबारा स्टार्ट करने पर बत्ती बुझ जाए तब भी आज ही कंपनी की वर्कशॉप जाएँ। बताएँ कि ब्रेक की पीली बत्ती जली थी।
 keywords:
   names:

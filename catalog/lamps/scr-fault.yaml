@@ -27,7 +27,7 @@ states:
       - en: If the count is at or near 0, turn off auto start-stop and do not switch off until you are there. But do stop and switch off for smoke, or a red oil or heat warning.
         hi: गिनती 0 पर या उसके पास हो, तो ऑटो स्टार्ट-स्टॉप बंद करें और वहाँ पहुँचने तक इंजन बंद न करें। पर धुआँ दिखे, या ऑयल या टेंपरेचर की लाल चेतावनी जले, तो रुककर इंजन ज़रूर बंद करें।
       - en: Ask them to test the AdBlue, its pump and injector, and the exhaust sensors. Say when and where you last refilled. A top-up or restart does not repair a fault.
-        hi: AdBlue, उसके पंप और इंजेक्टर, और साइलेंसर के सेंसरों की जाँच कराएँ। बताएँ कि आखिरी बार कब और कहाँ भरवाया था। और AdBlue डालने या दोबारा स्टार्ट करने से खराबी ठीक नहीं होती।
+        hi: AdBlue, उसके पंप और इंजेक्टर, और साइलेंसर के सेंसरों की जाँच कराएँ। बताएँ कि आखिरी बार कब और कहाँ भरवाया था। ऊपर से AdBlue डालने या दोबारा स्टार्ट करने से खराबी ठीक नहीं होती।
       - en: If starting is already blocked, call the roadside helpline for a tow. A push or jump start will not help.
         hi: गाड़ी स्टार्ट होना बंद हो चुकी हो, तो टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें। धक्के या जंप स्टार्ट से काम नहीं बनेगा।
 keywords:

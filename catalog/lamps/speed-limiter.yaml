@@ -12,17 +12,17 @@ states:
       hi: स्पीड लिमिटर चालू
     summary:
       en: The car is held to a set top speed. Check it before you overtake.
-      hi: गाड़ी की रफ़्तार की हद सेट है। ओवरटेक करने से पहले उसे देख लें।
+      hi: गाड़ी की रफ़्तार की लिमिट सेट है। ओवरटेक करने से पहले उसे देख लें।
     meaning:
       en: The accelerator stops adding speed at the limit shown on the display. It can feel like lost power, but it is not a fault. The number may flash if you go over it.
-      hi: डिस्प्ले पर दिख रही हद के बाद एक्सेलरेटर से रफ़्तार नहीं बढ़ती। लग सकता है कि पिकअप चला गया, पर यह खराबी नहीं है। हद पार होने पर नंबर जल-बुझ सकता है।
+      hi: डिस्प्ले पर दिख रही लिमिट के बाद एक्सेलरेटर से रफ़्तार नहीं बढ़ती। लग सकता है कि पिकअप चला गया, पर यह खराबी नहीं है। लिमिट पार होने पर नंबर जल-बुझ सकता है।
     steps:
       - en: Change the limit with the + and - switch on the steering wheel. Press the LIM or cruise button to switch it off.
-        hi: स्टीयरिंग के + और - स्विच से हद बदलें। बंद करने के लिए LIM या क्रूज़ का बटन दबाएँ।
+        hi: स्टीयरिंग के + और - स्विच से लिमिट बदलें। बंद करने के लिए LIM या क्रूज़ का बटन दबाएँ।
       - en: Use the brake on a downhill road. The car can roll faster than the limit.
-        hi: ढलान पर ब्रेक का इस्तेमाल करें। गाड़ी लुढ़ककर हद से तेज़ जा सकती है।
+        hi: ढलान पर ब्रेक का इस्तेमाल करें। गाड़ी लुढ़ककर लिमिट से तेज़ जा सकती है।
       - en: In an emergency, pressing the accelerator fully overrides it on most cars. This does not work on a taxi's fixed speed governor.
-        hi: इमरजेंसी में एक्सेलरेटर पूरा दबाने से ज़्यादातर गाड़ियों में हद हट जाती है। टैक्सी में लगे पक्के स्पीड गवर्नर पर यह काम नहीं करता।
+        hi: इमरजेंसी में एक्सेलरेटर पूरा दबाने से ज़्यादातर गाड़ियों में लिमिट हट जाती है। टैक्सी में लगे पक्के स्पीड गवर्नर पर यह काम नहीं करता।
 keywords:
   names:
     [

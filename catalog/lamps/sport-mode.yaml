@@ -15,7 +15,7 @@ states:
       hi: गाड़ी ज़्यादा तेज़ पिकअप लेगी। एक्सेलरेटर आराम से दबाएँ।
     meaning:
       en: Sport or power mode is selected. The accelerator is sharper and an automatic holds each gear longer, so the engine is louder and uses more fuel. It is not a fault, even in red.
-      hi: स्पोर्ट या पावर मोड लगा है। एक्सेलरेटर जल्दी असर करता है और ऑटोमैटिक गाड़ी गियर देर से बदलती है, इसलिए इंजन ज़्यादा आवाज़ करता है और ज़्यादा ईंधन खाता है। बत्ती लाल हो तब भी यह खराबी नहीं है।
+      hi: स्पोर्ट या पावर मोड लगा है। एक्सेलरेटर जल्दी असर करता है और ऑटोमैटिक गाड़ी गियर देर से बदलती है, इसलिए इंजन ज़्यादा आवाज़ करता है और ज़्यादा तेल खाता है। बत्ती लाल हो तब भी यह खराबी नहीं है।
     steps:
       - en: To leave it, press the SPORT or drive mode button, or move the gear selector from S to D.
         hi: इसे हटाने के लिए SPORT या ड्राइव मोड का बटन दबाएँ, या गियर S से D में करें।

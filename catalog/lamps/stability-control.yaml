@@ -66,11 +66,11 @@ states:
       en: Take bends and wet roads slowly. Get it checked today.
       hi: मोड़ और गीली सड़क पर धीरे चलें। आज ही जाँच कराएँ।
     stopIf:
-      en: the red (!) is lit with the handbrake off, the steering turns heavy, or the car brakes or pulls by itself.
+      en: the red (!) is lit with the handbrake off, the steering becomes heavy, or the car brakes or pulls by itself.
       hi: हैंडब्रेक हटा होने पर भी लाल (!) जले, स्टीयरिंग भारी हो जाए, या गाड़ी अपने आप ब्रेक लगाए या एक तरफ़ खिंचे।
     meaning:
-      en: Stability control (ESP or ESC) has a fault, so it may not catch a skid. Ordinary braking and steering still work. Traction control and hill hold may be off too.
-      hi: स्टेबिलिटी कंट्रोल (ESP या ESC) में खराबी है, इसलिए हो सकता है वह फिसलती गाड़ी को न सँभाले। आम ब्रेक और स्टीयरिंग काम करते हैं। ट्रैक्शन कंट्रोल और हिल होल्ड भी बंद हो सकते हैं।
+      en: Stability control (ESP or ESC) has a fault, so it may not stop a skid. Ordinary braking and steering should still work. Traction control and hill hold may be off too.
+      hi: स्टेबिलिटी कंट्रोल (ESP या ESC) में खराबी है, इसलिए हो सकता है वह फिसलती गाड़ी को न सँभाले। आम ब्रेक और स्टीयरिंग काम करने चाहिए। ट्रैक्शन कंट्रोल और हिल होल्ड भी बंद हो सकते हैं।
     steps:
       - en: Slow down before bends, leave a long gap and avoid sudden lane changes.
         hi: मोड़ से पहले रफ़्तार घटाएँ, आगे ज़्यादा दूरी रखें और अचानक लेन बदलने से बचें।

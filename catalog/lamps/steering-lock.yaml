@@ -6,7 +6,7 @@ lookAlikes: [power-steering, immobiliser]
 sources:
   - General guidance. No manual in the catalog describes this lamp.
 question:
-  en: Is it amber or red?
+  en: Is it yellow or red?
   hi: पीली है या लाल?
 states:
   - id: steering-lock
@@ -16,20 +16,20 @@ states:
       en: Steering lock
       hi: स्टीयरिंग लॉक
     badge:
-      en: amber
+      en: yellow
       hi: पीली
     answer:
-      en: Amber
+      en: Yellow
       hi: पीली
     stateKeywords: [parked, key not turning, not starting, चाबी, chabi]
     summary:
-      en: Wheel stuck? Rock it as you start. Still lit? Get it checked today.
+      en: Steering stuck? Rock it as you start. Still lit? Get it checked today.
       hi: स्टीयरिंग अटका है? हिलाते हुए स्टार्ट करें। बत्ती फिर भी जले तो आज ही जाँच कराएँ।
     stopIf:
-      en: the lamp turns red, a message tells you to stop, or the wheel catches or will not turn freely.
-      hi: बत्ती लाल हो जाए, रुकने का मैसेज आए, या स्टीयरिंग अटके या खुलकर न घूमे।
+      en: the lamp turns red, a message tells you to stop, or the steering sticks or will not turn freely after you start.
+      hi: बत्ती लाल हो जाए, रुकने का मैसेज आए, या स्टार्ट करने के बाद स्टीयरिंग अटके या खुलकर न घूमे।
     never:
-      en: Never switch off while moving, and never force the key or the wheel.
+      en: Never switch off while moving, and never force the key or the steering.
       hi: चलती गाड़ी कभी बंद न करें, और चाबी या स्टीयरिंग पर कभी ज़बरदस्ती न करें।
     meaning:
       en: The anti-theft lock on the steering has not opened or closed properly. Often a tyre pressed against a kerb has jammed it, which is no fault. A weak battery or a worn lock can also do it.
@@ -37,11 +37,11 @@ states:
     steps:
       - en: If the car will not start, keep the handbrake on and select P or neutral. Press the pedal that you use for starting.
         hi: गाड़ी स्टार्ट न हो तो हैंडब्रेक लगा रहने दें और गाड़ी P या न्यूट्रल में डालें। जो पेडल दबाकर स्टार्ट करते हैं, उसे दबाएँ।
-      - en: Rock the wheel left and right while you press the start button or gently turn the key.
+      - en: Rock the steering left and right while you press the start button or gently turn the key.
         hi: स्टार्ट बटन दबाते या हल्के से चाबी घुमाते हुए स्टीयरिंग दाएँ-बाएँ हिलाएँ।
       - en: Still locked? Switch off, open and shut the driver's door, and try once more. If that fails, call the roadside helpline.
         hi: अब भी लॉक है? गाड़ी बंद करें, ड्राइवर का दरवाज़ा खोलकर बंद करें, और एक बार फिर कोशिश करें। तब भी न खुले तो रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Before you move, turn the wheel fully both ways. If it turns freely and the lamp is out, drive as usual.
+      - en: Before you move, turn the steering fully both ways. If it turns freely and the lamp is out, drive as usual.
         hi: चलने से पहले स्टीयरिंग दोनों तरफ़ पूरा घुमाएँ। खुलकर घूमे और बत्ती बुझ गई हो तो हमेशा की तरह चलाएँ।
       - en: If it turns freely but the lamp stays lit or keeps returning, go straight to a workshop. The car may not start again. Have the lock and the 12 V battery tested.
         hi: खुलकर घूमे पर बत्ती जलती रहे या बार-बार आए तो सीधे वर्कशॉप जाएँ। हो सकता है गाड़ी दोबारा स्टार्ट न हो। लॉक और 12 V बैटरी जँचवाएँ।
@@ -55,7 +55,7 @@ states:
       en: red
       hi: लाल
     answer:
-      en: Red, or wheel catches
+      en: Red, or steering sticks
       hi: लाल, या स्टीयरिंग अटकता है
     stateKeywords: [while driving, catches, faulty, defective, चलते हुए, chalte hue]
     summary:
@@ -70,10 +70,10 @@ states:
     steps:
       - en: Turn on the hazard lights and apply the handbrake. On a road, get everyone well away from traffic.
         hi: हैज़र्ड लाइट चालू करें और हैंडब्रेक लगाएँ। सड़क पर हों तो सबको ट्रैफ़िक से दूर ले जाएँ।
-      - en: If it lit while parked, rock the wheel gently as you try one more start. Drive only if the lamp goes out and the wheel turns fully both ways, and get it checked today.
+      - en: If it lit while parked, rock the steering gently as you try one more start. Drive only if the lamp goes out and the steering turns fully both ways, and get it checked today.
         hi: बत्ती खड़ी गाड़ी में जली हो तो स्टीयरिंग हल्के से हिलाते हुए एक बार और स्टार्ट करें। तभी चलाएँ जब बत्ती बुझ जाए और स्टीयरिंग दोनों तरफ़ पूरा घूमे, और आज ही जाँच कराएँ।
-      - en: If it stays lit, or it lit or the wheel caught while you were moving, call the roadside helpline. Ask for a flatbed truck.
-        hi: बत्ती जलती रहे, या चलती गाड़ी में जली हो या स्टीयरिंग अटका हो, तो रोडसाइड हेल्पलाइन को फ़ोन करें। फ़्लैटबेड ट्रक मँगाएँ।
+      - en: If it stays lit, or it lit or the steering stuck while you were moving, do not drive. Call the roadside helpline. Ask for a flatbed truck.
+        hi: बत्ती जलती रहे, या चलती गाड़ी में बत्ती जली हो या स्टीयरिंग अटका हो, तो गाड़ी न चलाएँ। रोडसाइड हेल्पलाइन को फ़ोन करें। फ़्लैटबेड ट्रक मँगाएँ।
       - en: Tell them whether the front wheels are stuck at an angle. Take both keys to the workshop if you can.
         hi: उन्हें बताएँ कि अगले पहिये तिरछे अटके हैं या नहीं। हो सके तो दोनों चाबियाँ वर्कशॉप ले जाएँ।
 keywords:

@@ -22,12 +22,12 @@ states:
     steps:
       - en: Switch on the hazard lights and apply the parking brake. Get everyone out on the side away from traffic.
         hi: हैज़र्ड लाइट जलाएँ और पार्किंग ब्रेक लगाएँ। जिस तरफ़ ट्रैफ़िक न हो, उधर से सबको उतारें।
-      - en: From a safe spot, look for a flat tyre, a leak or steam. If you see smoke or flames, move far away and call 112.
-        hi: सुरक्षित जगह से देखें कि पंक्चर, लीक या भाप तो नहीं। धुआँ या लपटें दिखें, तो काफ़ी दूर जाकर 112 पर फ़ोन करें।
+      - en: From a safe spot, look for a flat tyre, a leak or steam. Keep the bonnet shut while there is steam. If you see smoke or flames, move far away and call 112.
+        hi: सुरक्षित जगह से देखें कि पंचर, लीक या भाप तो नहीं। जब तक भाप निकल रही हो, बोनट बंद रखें। धुआँ या लपटें दिखें, तो काफ़ी दूर जाकर 112 पर फ़ोन करें।
       - en: Note which lamp or message came with STOP. Look that lamp up here for what is safe to check.
-        hi: याद करें कि STOP के साथ कौन सी बत्ती या मैसेज आया था। खुद क्या जाँच सकते हैं, यह जानने के लिए वह बत्ती यहाँ खोजें।
+        hi: नोट करें कि STOP के साथ कौन सी बत्ती या मैसेज आया था। खुद क्या जाँच सकते हैं, यह जानने के लिए वह बत्ती यहाँ खोजें।
       - en: Call the roadside helpline and tell them what lit. Ask for a tow unless the cause is put right and STOP stays off.
-        hi: रोडसाइड हेल्पलाइन को फ़ोन करके बताएँ कि क्या जला था। खराबी ठीक न हो या STOP बुझा न रहे, तो टो मँगाएँ।
+        hi: रोडसाइड हेल्पलाइन को फ़ोन करके बताएँ कि कौन सी बत्ती जली थी। खराबी ठीक न हो या STOP जला रहे या फिर जले, तो टो मँगाएँ।
       - en: Have the car checked today in any case. STOP going out after a restart does not mean the fault is repaired.
         hi: हर हाल में आज ही गाड़ी की जाँच कराएँ। दोबारा स्टार्ट करने पर STOP बुझने का मतलब यह नहीं कि खराबी ठीक हो गई।
     ev:

@@ -19,7 +19,7 @@ states:
     steps:
       - en: Trust the boards on the road over the display. It can miss one, or read one meant for trucks or the service road.
         hi: डिस्प्ले से ज़्यादा सड़क के बोर्ड पर भरोसा करें। इससे बोर्ड छूट सकता है, या यह ट्रक या सर्विस रोड का बोर्ड पढ़ सकता है।
-      - en: If it stays amber with no number, clean the top of the windscreen when parked. If that does not help, have the camera checked at the next service.
+      - en: If it stays yellow with no number, clean the top of the windscreen when parked. If that does not help, have the camera checked at the next service.
         hi: बिना नंबर के पीला जलता रहे, तो गाड़ी खड़ी करके आगे के शीशे का ऊपरी हिस्सा साफ़ करें। फ़र्क न पड़े, तो अगली सर्विस में कैमरे की जाँच कराएँ।
 keywords:
   names:

@@ -25,10 +25,10 @@ states:
       hi: पहले वर्कशॉप को फ़ोन करें। वे हाँ कहें तो आज ही आराम से चलाकर जाएँ।
     stopIf:
       en: you have not stopped to check yet, it flashes or is red, the gears jerk, stick or drop to N, or you smell burning.
-      hi: अभी रुककर जाँचा नहीं है, बत्ती जले-बुझे या लाल हो, गियर झटका दें, अटकें या N में चले जाएँ, या जलने की बदबू आए।
+      hi: अभी तक रुककर जाँचा न हो, बत्ती जले-बुझे या लाल हो, गियर झटका दें, अटकें या N में चले जाएँ, या जलने की बदबू आए।
     never:
       en: 'Never overtake or cross fast traffic with this fault: the car may not pull when you need it.'
-      hi: 'इस खराबी के रहते ओवरटेक या तेज़ ट्रैफ़िक को पार कभी न करें: हो सकता है ज़रूरत पर गाड़ी न खींचे।'
+      hi: 'इस खराबी के रहते कभी ओवरटेक न करें, न तेज़ ट्रैफ़िक वाली सड़क पार करें: हो सकता है ज़रूरत पर गाड़ी न खींचे।'
     meaning:
       en: You have stopped and restarted, and the gears work. The automatic gearbox still had a fault, even if the light is now off. It can return without notice.
       hi: आपने रुककर गाड़ी दोबारा स्टार्ट की है और गियर लग रहे हैं। फिर भी ऑटोमैटिक गियरबॉक्स में खराबी आई थी, चाहे बत्ती अब बुझ गई हो। यह अचानक लौट सकती है।
@@ -67,12 +67,12 @@ states:
       hi: बत्ती लगातार जले या जले-बुझे, ऑटोमैटिक या AMT गियरबॉक्स में खराबी है। गियर अटक सकता है या N में जा सकता है। AMT में जलने-बुझने का मतलब गरम क्लच भी हो सकता है।
     steps:
       - en: Put on the hazard lights and the handbrake. Select P, or N if there is no P. On a highway, wait away from the traffic.
-        hi: हैज़र्ड लाइट जलाएँ और हैंडब्रेक लगाएँ। गियर P में डालें, P न हो तो N में। हाईवे पर ट्रैफ़िक से दूर इंतज़ार करें।
-      - en: 'If it came on in a jam or on a climb, let the gearbox cool. If you see smoke or leaking oil, do not restart: move away and call for help.'
-        hi: 'बत्ती जाम में या चढ़ाई पर जली हो तो गियरबॉक्स ठंडा होने दें। धुआँ या टपकता ऑयल दिखे तो दोबारा स्टार्ट न करें: दूर हटें और मदद बुलाएँ।'
-      - en: With no smoke or leak, press the brake firmly and restart in P or N. Keep the brake pressed and check that D and R engage smoothly.
-        hi: धुआँ या लीक न हो तो ब्रेक कसकर दबाएँ और P या N में स्टार्ट करें। ब्रेक दबाए रखकर देखें कि D और R आराम से लग रहे हैं।
-      - en: Gears work, and the light is off or steady amber? Phone the workshop, and drive there today if they agree. A restart does not repair the fault.
+        hi: हैज़र्ड लाइट जलाएँ और हैंडब्रेक लगाएँ। गियर P में डालें, P न हो तो N में। हाईवे पर हों तो ट्रैफ़िक से दूर इंतज़ार करें।
+      - en: 'If it came on in a jam or on a climb, let the gearbox cool. If you see smoke or leaking oil, do not restart: move away and call the roadside helpline, or 112 for fire.'
+        hi: 'बत्ती जाम में या चढ़ाई पर जली हो तो गियरबॉक्स ठंडा होने दें। धुआँ या टपकता ऑयल दिखे तो दोबारा स्टार्ट न करें: दूर हटें और रोडसाइड हेल्पलाइन को फ़ोन करें, आग लगे तो 112 पर।'
+      - en: With no smoke or leak, press the brake firmly and restart in P or N. With nobody in front or behind, keep the brake pressed and check that D and R engage smoothly.
+        hi: धुआँ या लीक न हो तो ब्रेक कसकर दबाएँ और P या N में स्टार्ट करें। गाड़ी के आगे-पीछे कोई न हो, तब ब्रेक दबाए रखकर देखें कि D और R आराम से लग रहे हैं।
+      - en: Gears work, and the light is off or steady yellow? Phone the workshop, and drive there today if they agree. A restart does not repair the fault.
         hi: गियर लग रहे हैं, और बत्ती बुझ गई या लगातार पीली है? वर्कशॉप को फ़ोन करें, वे हाँ कहें तो आज ही चलाकर जाएँ। दोबारा स्टार्ट करने से खराबी ठीक नहीं होती।
       - en: If the light is red or still flashing, the car will not start, or the gears jerk or do not engage, call the roadside helpline for a tow.
         hi: बत्ती लाल हो या अब भी जले-बुझे, गाड़ी स्टार्ट न हो, या गियर झटका दें या न लगें, तो टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें।

@@ -15,19 +15,19 @@ states:
       hi: गाड़ी खड़ी करके गियरबॉक्स ठंडा होने दें। चेतावनी हटने तक न चलाएँ।
     never:
       en: Never hold the car on a slope with the accelerator. Use the brake.
-      hi: चढ़ाई पर गाड़ी को एक्सेलरेटर से कभी न रोके रखें। ब्रेक लगाएँ।
+      hi: चढ़ाई पर गाड़ी को एक्सेलरेटर के सहारे रोककर कभी न रखें। ब्रेक लगाएँ।
     meaning:
       en: The automatic gearbox has overheated, usually from crawling uphill, a long jam or a heavy load. If you drive on, it can stop pulling or burn out.
       hi: ऑटोमैटिक गियरबॉक्स बहुत गरम हो गया है, अक्सर चढ़ाई पर रेंगने, लंबे जाम या भारी वज़न से। चलाते रहे तो यह खींचना बंद कर सकता है या जल सकता है।
     steps:
-      - en: 'Set the handbrake and select P (N if there is no P). No smoke, leak or engine heat warning? Start the engine again right away: idling cools the gearbox.'
-        hi: 'हैंडब्रेक लगाएँ और गियर P में डालें (P न हो तो N)। धुआँ, लीक या इंजन गरम होने की चेतावनी नहीं है? इंजन तुरंत फिर स्टार्ट करें: खड़ी गाड़ी में चालू इंजन गियरबॉक्स को ठंडा करता है।'
-      - en: If there is smoke, a leak or an engine heat warning, leave the engine off. Get everyone away from the car and the traffic, and call the roadside helpline.
-        hi: धुआँ, लीक या इंजन गरम होने की चेतावनी हो तो इंजन बंद ही रखें। सबको गाड़ी और ट्रैफ़िक से दूर करें, और रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Otherwise let it idle in the open air, with hazard lights on and no accelerator. Wait several minutes at least, and until the warning clears. Some cars show the waiting time.
-        hi: वरना खुली हवा में, हैज़र्ड लाइट जलाकर, बिना रेस दिए इंजन चलने दें। कम से कम कई मिनट, और चेतावनी हटने तक रुकें। कुछ गाड़ियाँ इंतज़ार का समय दिखाती हैं।
-      - en: Once it clears, drive on gently. In an uphill jam, wait on the brake until a good gap opens, then move in one go.
-        hi: चेतावनी हट जाए तो आराम से चलें। चढ़ाई के जाम में आगे अच्छी जगह बनने तक ब्रेक दबाकर रुकें, फिर एक बार में बढ़ें।
+      - en: 'Turn on the hazard lights, set the handbrake and select P (N if there is no P). No smoke, leak or engine heat warning? Start the engine again right away: idling cools the gearbox.'
+        hi: 'हैज़र्ड लाइट जलाएँ, हैंडब्रेक लगाएँ और गियर P में डालें (P न हो तो N)। धुआँ, लीक या इंजन गरम होने की चेतावनी नहीं है? इंजन तुरंत फिर स्टार्ट करें: खड़ी गाड़ी में चालू इंजन गियरबॉक्स को ठंडा करता है।'
+      - en: If there is smoke, a leak or an engine heat warning, leave the engine off. Get everyone away from the car and the traffic. Call the roadside helpline, or 112 for fire.
+        hi: धुआँ, लीक या इंजन गरम होने की चेतावनी हो तो इंजन बंद ही रखें। सबको गाड़ी और ट्रैफ़िक से दूर करें। रोडसाइड हेल्पलाइन को फ़ोन करें, आग लगे तो 112 पर।
+      - en: Otherwise let it idle in the open air, without pressing the accelerator. Wait several minutes at least, and until the warning clears. Some cars show the waiting time.
+        hi: वरना खुली हवा में, बिना रेस दिए इंजन चलने दें। कम से कम कुछ मिनट, और चेतावनी हटने तक रुकें। कुछ गाड़ियाँ इंतज़ार का समय दिखाती हैं।
+      - en: Once it clears, tell the workshop by phone and drive on gently. In an uphill jam, wait on the brake until a good gap opens, then move in one go.
+        hi: चेतावनी हट जाए तो वर्कशॉप को फ़ोन पर बताएँ और आराम से चलें। चढ़ाई के जाम में आगे अच्छी जगह बनने तक ब्रेक दबाकर रुकें, फिर एक बार में बढ़ें।
       - en: If it does not clear or comes back, or the gears slip, call the roadside helpline for a flatbed truck. Have the gearbox oil and clutch checked.
         hi: चेतावनी न हटे या लौट आए, या गियर स्लिप करें, तो रोडसाइड हेल्पलाइन से फ़्लैटबेड ट्रक मँगाएँ। गियरबॉक्स के ऑयल और क्लच की जाँच कराएँ।
 keywords:

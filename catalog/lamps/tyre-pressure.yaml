@@ -19,7 +19,7 @@ states:
       hi: देर तक जल-बुझ
     answer:
       en: Flashes for a long time
-      hi: देर तक जल-बुझ होती है
+      hi: देर तक जलती-बुझती है
     stateKeywords:
       [
         flashing,
@@ -38,14 +38,14 @@ states:
       en: Look at all four tyres now. The car may not warn you of a puncture.
       hi: चारों टायर अभी देख लें। हो सकता है गाड़ी पंचर की चेतावनी न दे।
     stopIf:
-      en: it flashed only a few seconds before staying lit, a tyre looks low, or the car pulls, wobbles or thumps.
-      hi: बत्ती सिर्फ़ कुछ सेकंड जल-बुझकर लगातार हो गई हो, कोई टायर दबा दिखे, या गाड़ी एक तरफ़ खिंचे, डगमगाए या धप-धप करे।
+      en: it came on steady or flashed only a few seconds, a tyre looks low, or the car pulls, wobbles or thumps.
+      hi: बत्ती शुरू से लगातार जली हो या सिर्फ़ कुछ सेकंड जली-बुझी हो, कोई टायर दबा दिखे, या गाड़ी एक तरफ़ खिंचे, डगमगाए या धप-धप करे।
     meaning:
       en: Long flashing at each start, often for about a minute, means the tyre pressure monitor has a fault. A sensor may be dead, damaged or missing. On some cars a flash of a few seconds means a real tyre problem.
       hi: हर स्टार्ट पर देर तक, अक्सर करीब एक मिनट, जलना-बुझना बताता है कि टायर की हवा नापने वाला सिस्टम खराब है। कोई सेंसर बंद, टूटा या गायब हो सकता है। कुछ गाड़ियों में कुछ सेकंड जलने-बुझने का मतलब टायर में सचमुच दिक्कत है।
     steps:
       - en: Park away from traffic and walk round the car. Do not drive on a tyre that is flat, cut or bulging.
-        hi: ट्रैफ़िक से हटकर रुकें और गाड़ी के चारों ओर घूमकर देखें। बैठे, कटे या फूले टायर पर गाड़ी न चलाएँ।
+        hi: ट्रैफ़िक से हटकर रुकें और गाड़ी के चारों ओर घूमकर देखें। बैठे, कटे या कहीं से उभरे हुए टायर पर गाड़ी न चलाएँ।
       - en: Have the pressures checked with a gauge today. The right figures are on a sticker, usually on the driver's door frame.
         hi: आज ही मीटर से हवा नपवाएँ। सही प्रेशर एक स्टिकर पर लिखा होता है, जो अक्सर ड्राइवर के दरवाज़े की चौखट पर होता है।
       - en: Is the stepney fitted? It often has no sensor. The lamp should clear after the repaired wheel goes back on and you drive a little.
@@ -103,8 +103,8 @@ states:
         hi: एक टायर में हवा बाकी से कम निकले तो अभी उसका पंचर और वाल्व जँचवाएँ।
       - en: The lamp should go out after a short drive. Some cars need a reset by a button or in the menu.
         hi: थोड़ा चलने पर बत्ती बुझ जानी चाहिए। कुछ गाड़ियों में बटन या मेन्यू से रीसेट करना पड़ता है।
-      - en: If it stays lit or comes back, look at the tyres again and have the tyres and sensors checked that day.
-        hi: बत्ती जलती रहे या फिर आए तो टायर दोबारा देखें और उसी दिन टायर और सेंसर की जाँच कराएँ।
+      - en: If it stays lit or comes back, stop and look at the tyres again. Have the tyres and sensors checked that day.
+        hi: बत्ती जलती रहे या फिर आए तो रुककर टायर दोबारा देखें। उसी दिन टायर और सेंसर की जाँच कराएँ।
   - id: tyre-pressure
     severity: stop
     color: amber
@@ -120,7 +120,7 @@ states:
     stateKeywords:
       [steady, flat, puncture, burst, pulling, wobbling, nail, पंचर, पंक्चर, panchar, puncher]
     summary:
-      en: Hold the wheel firmly, slow down gently, then look at all four tyres.
+      en: Hold the steering firmly, slow down gently, then look at all four tyres.
       hi: स्टीयरिंग कसकर पकड़ें, धीरे-धीरे रफ़्तार घटाएँ, फिर चारों टायर देखें।
     never:
       en: Never brake hard or swerve on a soft tyre. Never get under a car that is on a jack.
@@ -131,8 +131,8 @@ states:
     steps:
       - en: Turn on the hazard lights, apply the handbrake and select P or first gear. Get everyone clear of traffic, and set the warning triangle well behind the car.
         hi: हैज़र्ड लाइट चालू करें, हैंडब्रेक लगाएँ और गाड़ी P या पहले गियर में डालें। सबको ट्रैफ़िक से दूर करें, और चेतावनी वाला तिकोन गाड़ी से काफ़ी पीछे रखें।
-      - en: 'Watch for traffic and look at all four tyres for a sag, cut, bulge or nail. Leave a nail in: pulling it out lets the air go faster.'
-        hi: 'ट्रैफ़िक का ध्यान रखते हुए चारों टायर देखें कि कोई दबा, कटा, फूला या कील लगा तो नहीं। कील लगी रहने दें: निकालने से हवा और तेज़ निकलती है।'
+      - en: 'Watch for traffic and look at all four tyres for low air, a cut, a bulge or a nail. Leave a nail in: pulling it out lets the air go faster.'
+        hi: 'ट्रैफ़िक का ध्यान रखते हुए चारों टायर देखें कि किसी में कम हवा, कट, उभार या कील तो नहीं। कील लगी रहने दें: निकालने से हवा और तेज़ निकलती है।'
       - en: If all four look fine, drive slowly to the nearest air pump. Fill them to the figure on the car's sticker, usually on the driver's door frame.
         hi: चारों ठीक दिखें तो धीरे चलाकर सबसे पास के हवा वाले तक जाएँ। गाड़ी के स्टिकर के हिसाब से हवा भरवाएँ, जो अक्सर ड्राइवर के दरवाज़े की चौखट पर होता है।
       - en: If one is low or damaged, fit the stepney, but only on firm, level ground away from traffic. If you have none or cannot do it safely, call the roadside helpline.

@@ -15,10 +15,10 @@ states:
       hi: अभी सबसे पास की वर्कशॉप जाएँ और डीज़ल फ़िल्टर से पानी निकलवाएँ।
     stopIf:
       en: it lit just after a fill, or the engine jerks, knocks, loses power or cuts out.
-      hi: बत्ती डीज़ल भरवाते ही जली हो, या इंजन झटके ले, खटखटाए, पावर छोड़े या बंद हो जाए।
+      hi: बत्ती डीज़ल भरवाते ही जली हो, या इंजन झटके ले, खटखटाए, कमज़ोर पड़े या बंद हो जाए।
     never:
-      en: Never put this off for days. Water ruins the diesel pump and injectors.
-      hi: इसे कई दिन के लिए कभी न टालें। पानी से डीज़ल पंप और इंजेक्टर बरबाद हो जाते हैं।
+      en: Never leave this for later. Water ruins the diesel pump and injectors.
+      hi: इसे बाद के लिए कभी न टालें। पानी से डीज़ल पंप और इंजेक्टर बरबाद हो जाते हैं।
     meaning:
       en: Water has collected in the diesel filter, often from bad fuel or in the monsoon. If it gets past the filter, the repair is very costly. Draining it is a small job. On some cars a blocked filter lights the same lamp.
       hi: डीज़ल फ़िल्टर में पानी जमा हो गया है, अक्सर खराब डीज़ल से या बरसात में। पानी फ़िल्टर से आगे गया तो मरम्मत बहुत महँगी पड़ती है। उसे निकालना छोटा काम है। कुछ गाड़ियों में फ़िल्टर जाम होने पर भी यही बत्ती जलती है।
