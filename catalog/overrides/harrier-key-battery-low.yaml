@@ -1,0 +1,9 @@
+steps:
+  - en: Buy a cell with the same number as the old one, and fit it the same way up. A watch shop or workshop can do it for you.
+    hi: पुराने सेल वाले नंबर का ही सेल लें और उसी तरफ़ से लगाएँ। घड़ी की दुकान या वर्कशॉप पर भी बदलवा सकते हैं।
+  - en: If the doors will not unlock, slide the metal key out of the remote and use it in the driver's door. The alarm may sound until you start the car.
+    hi: दरवाज़े न खुलें तो रिमोट के अंदर से मेटल की चाबी निकालें और ड्राइवर के दरवाज़े में लगाएँ। गाड़ी स्टार्ट होने तक अलार्म बज सकता है।
+  - en: To start with a flat key cell, put the key at the bottom of the front cup holder. The key reader is under it.
+    hi: चाबी का सेल खत्म हो तो चाबी आगे के कप होल्डर की तली में रखें। चाबी पढ़ने वाला सेंसर उसी के नीचे है।
+  - en: Hold down the pedal you always press to start. Press the start button, wait 2.5 seconds, then press it again.
+    hi: वही पेडल दबाए रखें जो स्टार्ट करते समय दबाते हैं। स्टार्ट बटन दबाएँ, 2.5 सेकंड रुकें, फिर दोबारा दबाएँ।
