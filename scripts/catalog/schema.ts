@@ -142,6 +142,8 @@ export const indexSchema = z.strictObject({
   version: z.int().positive(),
   stopStep: createTextSchema(60),
   leadingIcons: z.array(id),
+  urgentIcons: z.array(id),
+  relatedLamps: z.array(z.array(id).min(2)),
   combinations: z.array(
     z.strictObject({
       icons: z.array(z.array(id).min(1)).min(2),
@@ -150,6 +152,8 @@ export const indexSchema = z.strictObject({
     }),
   ),
 });
+
+export const searchSchema = z.strictObject({ stopWords: phrases, synonyms: phrases });
 
 /** A record together with the id taken from its file name. */
 export type Identified<T> = T & { id: string };
@@ -163,6 +167,7 @@ export type BrandSource = Identified<z.infer<typeof brandSchema>>;
 
 export interface CatalogSource {
   index: z.infer<typeof indexSchema>;
+  search: z.infer<typeof searchSchema>;
   brands: BrandSource[];
   lamps: LampSource[];
   emergencies: EmergencySource[];

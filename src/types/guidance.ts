@@ -26,6 +26,8 @@ export interface Advice {
   steps: string[];
 }
 
+export type AdviceOverride = { [Field in keyof Advice]?: NonNullable<Advice[Field]> };
+
 /** One state of one dashboard lamp. */
 export interface WarningIcon extends Advice {
   id: string;
@@ -45,7 +47,7 @@ export interface WarningIcon extends Advice {
   lookAlikeLampIds: string[];
   /** The name that owner's manuals usually print for this lamp. */
   manualHint: string | null;
-  evOverride: Partial<Advice> | null;
+  evOverride: AdviceOverride | null;
 }
 
 /** One icon's entry in one owner's manual. */
@@ -80,7 +82,7 @@ export interface Emergency {
   summary: string;
   never: string;
   steps: string[];
-  evOverride: Partial<Pick<Emergency, 'summary' | 'never' | 'steps'>> | null;
+  evOverride: AdviceOverride | null;
 }
 
 /** Lamps that, lit together, are answered by the icon `resultIconId`. */
@@ -95,7 +97,19 @@ export interface Combination {
 export interface Guidance {
   stopStep: string;
   icons: WarningIcon[];
-  overrides: Record<string, Partial<Advice>>;
+  overrides: Record<string, AdviceOverride>;
   emergencies: Emergency[];
   combinations: Combination[];
+  /** Icons that come first among those of equal severity, most urgent first. */
+  urgentIconIds: string[];
+  /** Groups of lamp ids that one fault commonly lights together. */
+  relatedLampIds: string[][];
+}
+
+/** An icon with every override applied for one vehicle. `steps` is complete. */
+export interface Warning extends Advice {
+  icon: WarningIcon;
+  canDrive: CanDrive;
+  /** Null when the guidance is general. */
+  citation: { manual: Manual; row: ModelIcon; isStricterThanManual: boolean } | null;
 }

@@ -1,0 +1,95 @@
+# Words that say nothing about which lamp is meant. Each entry is a space-separated list.
+stopWords:
+  - light lights lite ligt ligth lihgt lamp lamps warning warnings warnig warining symbol symbols simbol sign signs icon logo telltale dashboard dash cluster
+  - the a an is are was were be been being am my our your it its this that there these of in on at to for from by with and or but as so if then than
+  - i me we you what why how which does do did has have had will would should could mean means meaning please plz pls help
+  - look looks looking like shape shaped type kind sort thing something some colour color coloured colored small little very too just also suddenly
+  - show shows showing shown says saying written come comes coming came appear appears appeared glow glows glowing lit see seen became become getting got feel feels
+  - batti bati battee battiyan lait laait nishan nishaan chinh wala wali wale vala vali vale waala waali jaisa jaisi jaise jesa jesi jese tarah rang
+  - aa raha rahi rahe rha rhi rhe hai hain he hei tha thi ho hua hui hue hota hoti gaya gayi gai gaye gya gyi aata aati aaya aayi jata jati jaata jaati
+  - ka ki ke ko se mein mai main par pe aur ya ye yeh wo ek kya kyu kyun kyon matlab mera meri mere bhi hi toh kuch bahut bohot bahot kar karta karti
+  - dikh dikha dikhai dikhta dikhti bana bani likha likhi jal jali jalti jalta jalne
+  - बत्ती बत्तियाँ लाइट लाईट निशान चिह्न चिन्ह सिंबल साइन वार्निंग चेतावनी डैशबोर्ड वाला वाली वाले जैसा जैसी जैसे तरह रंग आकार
+  - आ रहा रही रहे है हैं था थी हो हुआ हुई हुए होता होती गया गई गए आता आती आया आई जाता जाती
+  - का की के को से में पर पे और या ये यह वो वह एक क्या क्यों मतलब मेरा मेरी मेरे भी ही तो कुछ बहुत कर करता करती
+  - दिख दिखा दिखाई दिखता दिखती बना बनी लिखा लिखी जल जली जलती जलता
+
+# Words that are searched as one. The first word of each entry names the group.
+synonyms:
+  # Colors and states. The search refers to these seven groups by name.
+  - red laal lal लाल
+  - amber yellow yelow yello yellw orange ornage orenge peela peeli peele pila pili pile narangi पीला पीली पीले नारंगी ऑरेंज
+  - green grean hara hari hare हरा हरी हरे
+  - blue blu neela neeli neele nila nili नीला नीली नीले
+  - white grey gray safed सफ़ेद
+  - flashing flash flashes flashed blinking blink blinks blinked blinkng blinkin bliking flickering flicker flickers bujh bujhti timtima lapak ब्लिंक बुझ बुझती टिमटिमा टिमटिमाती झपक
+  - steady solid constant constantly continuous continuously lagatar lagataar लगातार
+  # Parts.
+  - car cars vehicle gadi gaadi gaddi gari gaari गाड़ी कार
+  - engine engin injan enjin injin engan इंजन इंजिन
+  - oil oyal ऑयल ऑइल आयल
+  - tel तेल
+  - brake brakes break breaks brek ब्रेक
+  - handbrake handbreak handbrek हैंडब्रेक
+  - battery batteries batery battry betri betry baitri batri बैटरी बैट्री
+  - tyre tyres tire tires tayar tyer टायर
+  - steering stering stearing staring steyring स्टीयरिंग स्टेयरिंग स्टेरिंग स्टीरिंग
+  - wheel wheels pahiya pahiye पहिया पहिए
+  - key keys chabi chaabi chabhi chavi चाबी चाभी
+  - door doors gate darwaza darwaja darvaja darwaze दरवाज़ा दरवाज़े गेट
+  - boot trunk dicky dickey dikki diggi tailgate डिक्की डिग्गी
+  - bonnet hood bonet बोनट
+  - gear gears giyar गियर गेयर
+  - gearbox transmission गियरबॉक्स
+  - clutch kluch cluch क्लच
+  - coolant kulent कूलेंट कूलैंट
+  - petrol पेट्रोल
+  - diesel disel deisel dijal डीज़ल
+  - cng सीएनजी
+  - gas गैस
+  - abs एबीएस
+  - dpf डीपीएफ़
+  - airbag airbags एयरबैग
+  - seat सीट
+  - belt बेल्ट
+  - filter फ़िल्टर
+  - pressure presure preshar प्रेशर दबाव
+  - temperature temp temprature tapman taapmaan तापमान टेम्परेचर
+  - thermometer tharmameter थर्मामीटर
+  - charging charge charged चार्ज चार्जिंग
+  - start starting starts chalu स्टार्ट चालू
+  - check chek चेक
+  - water pani paani पानी
+  - air hawa hava हवा
+  # Shapes.
+  - exclamation exclaimation exclamatory विस्मयादिबोधक विस्मय
+  - circle circles circular round ring gol gola gole ghera गोल गोला गोले घेरा घेरे
+  - brackets bracket parentheses parenthesis ब्रैकेट कोष्ठक
+  - triangle triangular tikon tikona trikon tribhuj त्रिकोण तिकोन तिकोना त्रिभुज
+  - box rectangle rectangular square dabba dabbe dibba dibbe डिब्बा डिब्बे डब्बा
+  - wavy wave waves squiggly wiggly curvy lehar lahar लहर लहरें लहरों
+  - arrow arrows teer तीर
+  - drop drops droplet droplets drip dripping boond boonde bund बूँद बूँदें
+  - dots dot dotted bindi bindu बिंदी बिंदु
+  - person man guy human figure aadmi admi insaan banda आदमी इंसान व्यक्ति
+  - spanner wrench pana paana पाना रिंच
+  - tortoise turtle kachua kachhua kachuwa kachuve kachue kachhue कछुआ कछुए कछुवा
+  - lightning bolt thunder thunderbolt bijli बिजली
+  - lock padlock tala taala ताला ताले लॉक
+  - inside within andar अंदर
+  - under below beneath underneath neeche niche नीचे
+  # Symptoms.
+  - not no nahi nahin nhi nai नहीं नही
+  - hot heat heating heated overheat overheats overheating overheated garam garm गरम गर्म हीट ओवरहीट
+  - cold cool thanda thandi ठंडा ठंडी
+  - low less kam कम
+  - empty finished khatam khatm khali ख़त्म खतम खाली
+  - hard heavy stiff tight bhari bhaari sakht kadak भारी सख़्त टाइट हार्ड कड़क
+  - open opened ajar khula khuli khule खुला खुली खुले
+  - leak leaks leaking leakage risav लीक लीकेज रिसाव
+  - smell smells smelling odour badbu badboo gandh बदबू गंध महक
+  - smoke smoking dhua dhuan dhuaa dhuwa धुआँ धुआ धुएँ
+  - noise sound awaz aawaz awaaz आवाज़
+  - jerk jerks jerking jerky jhatka jhatke झटका झटके
+  - shaking shake shakes vibration vibrating vibrates shudder shuddering kaanp काँप कंपन
+  - fault faulty error problem issue malfunction failure fail failed kharab kharabi dikkat ख़राब ख़राबी दिक्कत फेल

@@ -1,0 +1,48 @@
+import { LIT_COLORS, type LitColor } from '../../types/guidance';
+import type { SearchVocabulary } from '../../types/search';
+import { MAX_INPUT_LENGTH } from '../../utils/text';
+import { splitIntoWords, stemWord } from './words';
+
+/** Synonym groups that describe how a lamp is lit, not which lamp it is. */
+const STATE_WORDS = ['flashing', 'steady'];
+
+export interface ParsedQuery {
+  colors: LitColor[];
+  /** The words that identify a lamp: all but stop words, colors and state words. */
+  words: string[];
+  /** The terms of every word that is not a stop word. */
+  terms: string[];
+}
+
+export interface Analyzer {
+  /** Returns the index term of a normalized word: its stem, or its synonym group's. */
+  getTerm(word: string): string;
+  parseQuery(query: string): ParsedQuery;
+}
+
+export function createAnalyzer({ stopWords, synonyms }: SearchVocabulary): Analyzer {
+  const stopWordSet = new Set(stopWords);
+  const headWords = new Map(synonyms.flatMap((group) => group.map((word) => [word, group[0]])));
+
+  function getHeadWord(word: string): string {
+    return headWords.get(word) ?? word;
+  }
+
+  function getTerm(word: string): string {
+    return stemWord(getHeadWord(word));
+  }
+
+  function parseQuery(query: string): ParsedQuery {
+    const words = splitIntoWords(query.slice(0, MAX_INPUT_LENGTH)).filter(
+      (word) => !stopWordSet.has(word),
+    );
+    const modifiers = [...LIT_COLORS, ...STATE_WORDS];
+    return {
+      colors: LIT_COLORS.filter((color) => words.map(getHeadWord).includes(color)),
+      words: words.filter((word) => !modifiers.includes(getHeadWord(word))),
+      terms: words.map(getTerm),
+    };
+  }
+
+  return { getTerm, parseQuery };
+}

@@ -1,0 +1,64 @@
+import type { LitColor } from '../../types/guidance';
+import type { ParsedQuery } from './analyzer';
+import { scoreDocuments, type ScoredDocument } from './scoring';
+import type { IndexedDocument, SearchIndex } from './searchIndex';
+
+/** Loose matches scoring below this share of the best score are dropped. */
+const MIN_RELATIVE_SCORE = 0.25;
+/** A lamp of another color is kept only if it matches this many times better. */
+const OTHER_COLOR_SCORE_RATIO = 1.5;
+
+function getBestScore(matches: ScoredDocument[]): number {
+  return Math.max(0, ...matches.map(({ score }) => score));
+}
+
+/** Returns the documents containing `words`, if they are a whole word or phrase of any of them. */
+function matchPhrase(
+  index: SearchIndex,
+  documents: IndexedDocument[],
+  words: string[],
+): ScoredDocument[] {
+  // Words hold letters and digits only, so they need no escaping. Spaces are optional, so that
+  // "hand brake" and "handbrake" both resolve to the catalog's first spelling.
+  const pattern = new RegExp(`(?:^|[ |])(${[...words.join('')].join(' ?')})(?:$|[ |])`);
+  const containingDocuments = documents.filter(({ text }) => pattern.test(text));
+  const catalogSpelling = pattern.exec(containingDocuments[0]?.text ?? '')?.[1];
+  return catalogSpelling
+    ? scoreDocuments(index, containingDocuments, catalogSpelling.split(' '))
+    : [];
+}
+
+function matchWords(
+  index: SearchIndex,
+  documents: IndexedDocument[],
+  words: string[],
+): ScoredDocument[] {
+  const matches = scoreDocuments(index, documents, words);
+  const minScore = getBestScore(matches) * MIN_RELATIVE_SCORE;
+  return matches.filter(({ score }) => score > minScore);
+}
+
+/** Drivers misname colors, and "white smoke" names no lamp's, so a far better match survives. */
+function filterByColor(matches: ScoredDocument[], colors: LitColor[]): ScoredDocument[] {
+  const sameColorMatches = matches.filter(({ document }) =>
+    document.colors.some((color) => colors.includes(color)),
+  );
+  const minOtherColorScore = getBestScore(sameColorMatches) * OTHER_COLOR_SCORE_RATIO;
+  return matches.filter(
+    (match) =>
+      match.score >= minOtherColorScore ||
+      match.document.colors.length === 0 ||
+      sameColorMatches.includes(match),
+  );
+}
+
+/** Returns the documents matching `query`, which must have at least one word, in any order. */
+export function matchDocuments(
+  index: SearchIndex,
+  documents: IndexedDocument[],
+  { words, colors }: ParsedQuery,
+): ScoredDocument[] {
+  const phraseMatches = matchPhrase(index, documents, words);
+  const matches = phraseMatches.length > 0 ? phraseMatches : matchWords(index, documents, words);
+  return filterByColor(matches, colors);
+}

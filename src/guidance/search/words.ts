@@ -1,0 +1,71 @@
+import { convertToLatinDigits } from '../../utils/text';
+
+type Rewrite = [pattern: RegExp, replacement: string];
+
+/** Typed imitations of a symbol become words; any other punctuation is a separator. */
+const SYMBOL_REWRITES: Rewrite[] = [
+  [/[([{]\s*!+\s*[)\]}]/g, ' exclamation brackets '],
+  [/[([{]\s*([apih])\s*[)\]}]/g, ' letter$1 brackets '],
+  [/\/\s*!\s*\\|⚠/g, ' triangle exclamation '],
+  [/^\s*!+\s*$|(?:^|\s)!(?=\s+\S)/g, ' exclamation '],
+  [/\b(with|and|aur|red|yellow|amber|orange|circle|triangle)\s+!/g, '$1 exclamation '],
+  // "A" is a letter on the symbol only in these phrases; elsewhere it is the article.
+  [/\b(?:letter|capital|alphabet)\s+([apih])\b/g, 'letter$1'],
+  [/^\s*([apih])\s*$/g, 'letter$1'],
+  [
+    /\b([ai])(?=\s+(?:in|inside|with|off|symbol|sign|likha|wal[aie])\b|\s+(?:लिखा|वाल))/g,
+    'letter$1',
+  ],
+  [/\b([ph])\b/g, 'letter$1'],
+  [/\b(?:won|can|don|doesn|didn|isn)['’]?t\b|\bcannot\b/g, 'not'],
+  [/['’]s\b/g, ''],
+];
+
+/** Merges the spellings of one Hindi word: nukta, nasal signs, vowel length and the English "o". */
+const DEVANAGARI_REWRITES: Rewrite[] = [
+  [/[\u093c\u200c\u200d]/g, ''],
+  [/ँ|[ङञणनम]्(?=[क-धप-भस])/g, 'ं'],
+  [/ी/g, 'ि'],
+  [/ू/g, 'ु'],
+  [/ई|यि/g, 'इ'],
+  [/ऊ/g, 'उ'],
+  [/ये|ऐ/g, 'ए'],
+  [/ै/g, 'े'],
+  [/ॉ/g, 'ा'],
+  [/ऑ/g, 'आ'],
+  [/[शष]/g, 'स'],
+];
+
+/** Strips English inflections, then merges the Latin spellings of one sound. */
+const STEM_REWRITES: Rewrite[] = [
+  [/^(.{3,})ies$/, '$1y'],
+  [/^(.{2,}[^s])s$/, '$1'],
+  [/^(.{4,})(?:ing|ed)$/, '$1'],
+  [/^(.{4,})e$/, '$1'],
+  [/ck|q/g, 'k'],
+  [/w/g, 'v'],
+  [/z/g, 'j'],
+  [/([^eo\d])\1+/g, '$1'],
+  [/y$/, 'i'],
+];
+/** Shorter words are mostly abbreviations, such as ABS and EPS. */
+const MIN_STEMMED_LENGTH = 4;
+
+function applyRewrites(text: string, rewrites: Rewrite[]): string {
+  return rewrites.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+/** Splits `text` into words that are independent of case, punctuation and Devanagari spelling. */
+export function splitIntoWords(text: string): string[] {
+  const lowerCaseText = convertToLatinDigits(text.normalize('NFKD')).toLowerCase();
+  return applyRewrites(lowerCaseText, [...SYMBOL_REWRITES, ...DEVANAGARI_REWRITES])
+    .split(/[^a-z0-9\u0900-\u0963]+/)
+    .filter(Boolean);
+}
+
+export function stemWord(word: string): string {
+  return word.length < MIN_STEMMED_LENGTH ? word : applyRewrites(word, STEM_REWRITES);
+}
