@@ -1,0 +1,2 @@
+/** No-op: the Android and iOS apps contain their own bundle. */
+export function enableOfflineCache(): void {}
