@@ -1,0 +1,61 @@
+import { createContext, useContext, type ReactNode } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { useDisplay } from '../../contexts/DisplayContext';
+import { FONT_SIZES } from '../../theme/metrics';
+
+/** Devanagari needs more room above and below the line for vowel signs. */
+const LINE_HEIGHT_RATIOS = { en: 1.35, hi: 1.5 };
+
+/** The largest text scale allowed in a subtree. Fixed bars set it to leave room for content. */
+export const MaxTextScale = createContext(Infinity);
+
+type FontSizeName = keyof typeof FONT_SIZES;
+
+/** Returns the `fontSize` to pass to the platform, which multiplies it by its own font scale. */
+export function useFontSize(size: FontSizeName, maxScale = Infinity): number {
+  const { textScale, nativeFontScale } = useDisplay();
+  const scale = Math.min(textScale, maxScale, useContext(MaxTextScale));
+  return (FONT_SIZES[size] * scale) / nativeFontScale;
+}
+
+interface Props extends TextProps {
+  size?: FontSizeName;
+  isBold?: boolean;
+  isQuiet?: boolean;
+  color?: string;
+  align?: TextStyle['textAlign'];
+  headingLevel?: 1 | 2;
+}
+
+export function AppText({
+  size = 'body',
+  isBold = false,
+  isQuiet = false,
+  color,
+  align,
+  headingLevel,
+  style,
+  ...textProps
+}: Props): ReactNode {
+  const { palette, language } = useDisplay();
+  const fontSize = useFontSize(size);
+  const textStyle: TextStyle = {
+    fontSize,
+    lineHeight: fontSize * LINE_HEIGHT_RATIOS[language],
+    fontWeight: isBold || headingLevel ? '700' : '400',
+    color: color ?? (isQuiet ? palette.quietText : palette.text),
+    textAlign: align,
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+  };
+  return (
+    <Text
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      accessibilityLanguage={language}
+      {...textProps}
+      style={[textStyle, style]}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDisplay } from '../../contexts/DisplayContext';
+import { useBackOverride } from '../../hooks/useBackOverride';
+import { useDocumentMetadata } from '../../hooks/useDocumentMetadata';
+import { goBack } from '../../services/navigation';
+import { MAX_BAR_TEXT_SCALE, MAX_CONTENT_WIDTH, SPACE } from '../../theme/metrics';
+import { MaxTextScale } from './AppText';
+import { GlyphButton } from './GlyphButton';
+import { TopBar, type TopBarProps } from './TopBar';
+
+interface Props extends TopBarProps {
+  /** Replaces leaving the screen, for the back arrow and Android's back button. */
+  onBack?: () => void;
+  /** Fixed at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** Set when `children` is a list or web view that scrolls itself. */
+  hasOwnScrolling?: boolean;
+  children: ReactNode;
+}
+
+export function ScreenFrame({
+  onBack,
+  footer,
+  hasOwnScrolling = false,
+  children,
+  ...topBarProps
+}: Props): ReactNode {
+  const { palette, strings } = useDisplay();
+  const insets = useSafeAreaInsets();
+  useBackOverride(onBack);
+  useDocumentMetadata(topBarProps.title);
+
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+  const barStyle = [sideInsets, { backgroundColor: palette.surface, borderColor: palette.divider }];
+  const backButton = (
+    <GlyphButton glyph="arrow-back" label={strings.common.back} onPress={onBack ?? goBack} />
+  );
+
+  return (
+    // Android draws edge to edge and does not resize the window, so it needs the padding too.
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
+        <View style={[barStyle, styles.topBar, { paddingTop: insets.top }]}>
+          <View style={styles.column}>
+            <TopBar leading={backButton} {...topBarProps} />
+          </View>
+        </View>
+      </MaxTextScale>
+      <View
+        style={[styles.fill, styles.column, sideInsets, !footer && { marginBottom: insets.bottom }]}
+      >
+        {hasOwnScrolling ? children : <ScrollContent>{children}</ScrollContent>}
+      </View>
+      {footer && (
+        <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
+          <View style={[barStyle, styles.bottomBar, { paddingBottom: insets.bottom }]}>
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </View>
+        </MaxTextScale>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  topBar: { borderBottomWidth: 1 },
+  bottomBar: { borderTopWidth: 1 },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  content: { gap: SPACE.md, padding: SPACE.md, paddingTop: 12 },
+});

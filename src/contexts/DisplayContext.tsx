@@ -1,0 +1,66 @@
+import { useLocales } from 'expo-localization';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
+
+import { useRequiredContext } from '../hooks/useRequiredContext';
+import { getStrings } from '../i18n/languages';
+import type { Strings } from '../i18n/locales/en';
+import { getBrowserFontScale } from '../theme/browserFontScale';
+import { STACKED_LAYOUT_TEXT_SCALE } from '../theme/metrics';
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../theme/palette';
+import { createPaperTheme } from '../theme/paperTheme';
+import type { Language } from '../types/language';
+import { useSettings } from './SettingsContext';
+
+const LARGE_TEXT_SCALE = 1.25;
+
+/** The user's settings resolved against the phone's. */
+interface Display {
+  language: Language;
+  strings: Strings;
+  palette: Palette;
+  /** The text size setting multiplied by the system's font scale. */
+  textScale: number;
+  /** The part of `textScale` that the platform applies to `fontSize` itself. */
+  nativeFontScale: number;
+  isStackedLayout: boolean;
+}
+
+const DisplayContext = createContext<Display | null>(null);
+
+export function DisplayProvider({ children }: { children: ReactNode }): ReactNode {
+  const { settings } = useSettings();
+  const [systemLocale] = useLocales();
+  const systemTheme = useColorScheme();
+  const { fontScale: nativeFontScale } = useWindowDimensions();
+  const [browserFontScale] = useState(getBrowserFontScale);
+
+  const language = settings.language ?? (systemLocale.languageCode === 'hi' ? 'hi' : 'en');
+  const palette = (settings.theme ?? systemTheme) === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  const settingScale = settings.textSize === 'large' ? LARGE_TEXT_SCALE : 1;
+  const textScale = settingScale * browserFontScale * nativeFontScale;
+
+  const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
+  const display = useMemo<Display>(
+    () => ({
+      language,
+      strings: getStrings(language),
+      palette,
+      textScale,
+      nativeFontScale,
+      isStackedLayout: textScale > STACKED_LAYOUT_TEXT_SCALE,
+    }),
+    [language, palette, textScale, nativeFontScale],
+  );
+
+  return (
+    <DisplayContext value={display}>
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
+    </DisplayContext>
+  );
+}
+
+export function useDisplay(): Display {
+  return useRequiredContext(DisplayContext, 'DisplayProvider');
+}

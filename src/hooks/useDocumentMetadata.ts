@@ -1,0 +1,2 @@
+/** No-op: Android and iOS have no document. See `useDocumentMetadata.web.ts`. */
+export function useDocumentMetadata(_title: string): void {}
