@@ -1,0 +1,1 @@
+export { AboutBattiPage as default } from '../../src/pages/AboutBattiPage';

@@ -1,0 +1,1 @@
+export { OpenSourceNoticesPage as default } from '../../src/pages/OpenSourceNoticesPage';

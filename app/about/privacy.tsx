@@ -1,0 +1,1 @@
+export { PrivacyNoticePage as default } from '../../src/pages/PrivacyNoticePage';

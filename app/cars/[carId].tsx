@@ -1,0 +1,1 @@
+export { EditCarPage as default } from '../../src/pages/EditCarPage';

@@ -1,0 +1,1 @@
+export { AddCarPage as default } from '../../src/pages/AddCarPage';

@@ -1,0 +1,1 @@
+export { EmergencyDetailPage as default } from '../../src/pages/EmergencyDetailPage';

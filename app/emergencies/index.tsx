@@ -1,0 +1,1 @@
+export { EmergenciesPage as default } from '../../src/pages/EmergenciesPage';

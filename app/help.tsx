@@ -1,0 +1,1 @@
+export { NearbyHelpPage as default } from '../src/pages/NearbyHelpPage';

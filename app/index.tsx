@@ -1,0 +1,1 @@
+export { MyCarsPage as default } from '../src/pages/MyCarsPage';

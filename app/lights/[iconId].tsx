@@ -1,0 +1,1 @@
+export { WarningDetailPage as default } from '../../src/pages/WarningDetailPage';

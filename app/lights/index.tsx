@@ -1,0 +1,1 @@
+export { IconGridPage as default } from '../../src/pages/IconGridPage';

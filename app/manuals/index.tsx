@@ -1,0 +1,1 @@
+export { ManualsPage as default } from '../../src/pages/ManualsPage';

@@ -1,0 +1,1 @@
+export { ManualViewerPage as default } from '../../src/pages/ManualViewerPage';

@@ -1,0 +1,1 @@
+export { SeveralLightsAnswerPage as default } from '../../src/pages/SeveralLightsAnswerPage';

@@ -1,0 +1,1 @@
+export { SeveralLightsPage as default } from '../../src/pages/SeveralLightsPage';

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+
+import { useDisplay } from '../../contexts/DisplayContext';
+import { useLampSearch } from '../../hooks/useLampSearch';
+import { getVehicleHref } from '../../services/navigation';
+import type { Severity } from '../../types/guidance';
+import type { GuideProps } from '../cars/VehicleGuard';
+import { AppText } from '../ui/AppText';
+import { GridShortcuts } from './GridShortcuts';
+import { LampGrid } from './LampGrid';
+import { LampSearchField } from './LampSearchField';
+import { NoLampResults } from './NoLampResults';
+import { SeverityChips } from './SeverityChips';
+import { createTile, type Tile } from './tile';
+
+/** The search box, severity chips and tiles of the Icon Grid. */
+export const LampFinder = memo(function LampFinder({ guide }: GuideProps): ReactNode {
+  const { fuel, grid } = useDisplay().strings;
+  const [query, setQuery] = useState('');
+  const [severity, setSeverity] = useState<Severity | null>(null);
+  const matches = useLampSearch(guide, query);
+  const { vehicle } = guide;
+
+  const tiles = useMemo(
+    () =>
+      (matches ?? guide.icons)
+        .map(createTile)
+        .filter(
+          (tile) => severity === null || tile.severity === null || tile.severity === severity,
+        ),
+    [matches, guide, severity],
+  );
+
+  const openTile = useCallback(
+    (tile: Tile) => {
+      const section = tile.severity === null ? 'emergencies' : 'lights';
+      router.navigate(getVehicleHref(`/${section}/${tile.id}`, vehicle));
+    },
+    [vehicle],
+  );
+
+  function clearFilters(): void {
+    setQuery('');
+    setSeverity(null);
+  }
+
+  return (
+    <>
+      <LampSearchField testID="search" query={query} onChange={setQuery} />
+      <LampGrid
+        tiles={tiles}
+        isRanked={matches !== null}
+        filterKey={`${severity} ${query}`}
+        onTilePress={openTile}
+        emptyState={<NoLampResults onShowAll={clearFilters} />}
+        header={
+          <>
+            <SeverityChips selectedSeverity={severity} onSelect={setSeverity} />
+            <GridShortcuts vehicle={vehicle} />
+            {matches !== null && tiles.length > 0 && (
+              <AppText role="status" aria-live="polite" size="small" isQuiet>
+                {grid.matchCount(tiles.length)}
+              </AppText>
+            )}
+            {matches === null && guide.manual === null && (
+              <AppText size="caption" isQuiet>
+                {grid.commonIcons(fuel[vehicle.fuelType])}
+              </AppText>
+            )}
+          </>
+        }
+      />
+    </>
+  );
+});

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+
+import { useDisplay } from '../../contexts/DisplayContext';
+import { ActionButton } from '../ui/ActionButton';
+import { EmptyState } from '../ui/EmptyState';
+
+export function NoLampResults({ onShowAll }: { onShowAll: () => void }): ReactNode {
+  const { grid } = useDisplay().strings;
+  return (
+    <EmptyState glyph="search" title={grid.noResultsTitle} body={grid.noResultsBody}>
+      <ActionButton label={grid.showAll} onPress={onShowAll} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useDisplay } from '../../contexts/DisplayContext';
+import { getCanDrive } from '../../guidance/severity';
+import type { Strings } from '../../i18n/locales/en';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { VERDICT_COLORS } from '../../theme/palette';
+import { AppText } from '../ui/AppText';
+import type { Tile } from './tile';
+
+export function getSeverityLabel(severity: Tile['severity'], strings: Strings): string {
+  return severity === null ? strings.grid.danger : strings.severity[severity];
+}
+
+export function SeverityTag({ severity }: Pick<Tile, 'severity'>): ReactNode {
+  const { strings } = useDisplay();
+  const { background, text } = VERDICT_COLORS[getCanDrive(severity ?? 'stop')];
+  return (
+    <AppText
+      size="caption"
+      isBold
+      color={text}
+      style={[styles.tag, { backgroundColor: background }]}
+    >
+      {getSeverityLabel(severity, strings)}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md, overflow: 'hidden' },
+});

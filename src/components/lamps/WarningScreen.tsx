@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { useDisplay } from '../../contexts/DisplayContext';
+import { formatVehicle, formatWarning } from '../../i18n/formatters';
+import type { Warning } from '../../types/guidance';
+import type { Vehicle } from '../../types/vehicle';
+import { HelpBar } from '../nearby/HelpBar';
+import { AppText } from '../ui/AppText';
+import { ScreenFrame } from '../ui/ScreenFrame';
+import { AnswerActions } from './AnswerActions';
+
+interface Props {
+  title: string;
+  vehicle: Vehicle;
+  warning: Warning;
+  children: ReactNode;
+}
+
+/** The frame of a screen that gives a verdict: speech, sharing, the disclaimer and the help bar. */
+export function WarningScreen({ title, vehicle, warning, children }: Props): ReactNode {
+  const { strings } = useDisplay();
+  return (
+    <ScreenFrame
+      title={title}
+      subtitle={formatVehicle(vehicle, strings)}
+      actions={<AnswerActions vehicle={vehicle} answer={formatWarning(warning, strings)} />}
+      footer={warning.canDrive !== 'yes' && <HelpBar vehicle={vehicle} />}
+    >
+      {children}
+      <AppText size="caption" isQuiet>
+        {strings.detail.disclaimer}
+      </AppText>
+    </ScreenFrame>
+  );
+}

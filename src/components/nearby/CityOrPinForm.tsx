@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useDisplay } from '../../contexts/DisplayContext';
+import { isValidCityOrPin } from '../../services/nearbyPlaces';
+import { ActionButton } from '../ui/ActionButton';
+import { FormField } from '../ui/FormField';
+
+export function CityOrPinForm({ onSearch }: { onSearch: (cityOrPin: string) => void }): ReactNode {
+  const { nearby } = useDisplay().strings;
+  const [text, setText] = useState('');
+  const [hasError, setHasError] = useState(false);
+
+  function submitText(): void {
+    const isValid = isValidCityOrPin(text);
+    setHasError(!isValid);
+    if (isValid) {
+      Keyboard.dismiss();
+      onSearch(text);
+    }
+  }
+
+  return (
+    <>
+      <FormField
+        label={nearby.cityOrPin}
+        placeholder={nearby.cityOrPinPlaceholder}
+        enterKeyHint="search"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submitText}
+        error={hasError ? nearby.cityOrPinInvalid : null}
+      />
+      <ActionButton glyph="search" label={nearby.search} onPress={submitText} />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+
+import { AppText } from '../components/ui/AppText';
+import { ListRow } from '../components/ui/ListRow';
+import { LongList } from '../components/ui/LongList';
+import { ScreenFrame } from '../components/ui/ScreenFrame';
+import { useDisplay } from '../contexts/DisplayContext';
+import { SPACE } from '../theme/metrics';
+import type { LicenseList } from '../types/license';
+
+export function OpenSourceNoticesPage(): ReactNode {
+  const { strings } = useDisplay();
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { notices, paragraphs }: LicenseList = require('../../assets/generated/licenses.json');
+  return (
+    <ScreenFrame hasOwnScrolling title={strings.about.licenses}>
+      <LongList
+        data={notices}
+        renderItem={({ item, index }) => (
+          <>
+            <ListRow
+              title={item.packageNames.join(', ')}
+              trailingGlyph={index === openIndex ? 'chevron-up' : 'chevron-down'}
+              onPress={() => setOpenIndex(index === openIndex ? null : index)}
+            />
+            {index === openIndex && (
+              <AppText size="small" isQuiet style={{ paddingVertical: SPACE.md }}>
+                {item.paragraphIndexes.map((i) => paragraphs[i]).join('\n\n')}
+              </AppText>
+            )}
+          </>
+        )}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ToastHost } from '../components/ui/ToastHost';
+import { useDisplay } from '../contexts/DisplayContext';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { CrashPage } from './CrashPage';
+
+export function RootNavigator(): ReactNode {
+  const { palette } = useDisplay();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <View role="main" style={{ flex: 1, backgroundColor: palette.page }}>
+      <StatusBar style={palette.isDark ? 'light' : 'dark'} />
+      <ToastHost>
+        <Stack
+          unstable_screenErrorBoundary={CrashPage}
+          screenOptions={{
+            headerShown: false,
+            animation: isMotionReduced ? 'none' : 'default',
+            contentStyle: { backgroundColor: palette.page },
+          }}
+        />
+      </ToastHost>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+
+import { VehicleGuard, type GuideProps } from '../components/cars/VehicleGuard';
+import { LampGrid } from '../components/lamps/LampGrid';
+import { LampSearchField } from '../components/lamps/LampSearchField';
+import { NoLampResults } from '../components/lamps/NoLampResults';
+import type { Tile } from '../components/lamps/tile';
+import { ActionButton } from '../components/ui/ActionButton';
+import { Notice } from '../components/ui/Notice';
+import { ScreenFrame } from '../components/ui/ScreenFrame';
+import { useDisplay } from '../contexts/DisplayContext';
+import { useLampSearch } from '../hooks/useLampSearch';
+import { getVehicleHref } from '../services/navigation';
+
+function SeveralLights({ guide }: GuideProps): ReactNode {
+  const { several } = useDisplay().strings;
+  const [query, setQuery] = useState('');
+  const [litIconIds, setLitIconIds] = useState<string[]>([]);
+  const matches = useLampSearch(guide, query);
+  const icons = useMemo(
+    () => matches?.filter((match) => 'severity' in match) ?? guide.icons,
+    [matches, guide],
+  );
+
+  const toggleTile = useCallback((tile: Tile) => {
+    setLitIconIds((ids) =>
+      ids.includes(tile.id) ? ids.filter((id) => id !== tile.id) : [...ids, tile.id],
+    );
+  }, []);
+
+  function openAnswer(): void {
+    const params = { icons: litIconIds.join(',') };
+    router.navigate(getVehicleHref('/several-lights/answer', guide.vehicle, params));
+  }
+
+  return (
+    <ScreenFrame
+      hasOwnScrolling
+      title={several.title}
+      subtitle={several.instruction}
+      footer={
+        litIconIds.length > 0 && (
+          <ActionButton label={several.showAnswer(litIconIds.length)} onPress={openAnswer} />
+        )
+      }
+    >
+      <LampSearchField testID="several-search" query={query} onChange={setQuery} />
+      <LampGrid
+        tiles={icons}
+        isRanked={matches !== null}
+        filterKey={query}
+        checkedIds={litIconIds}
+        onTilePress={toggleTile}
+        header={<Notice>{several.selfTest}</Notice>}
+        emptyState={<NoLampResults onShowAll={() => setQuery('')} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+export function SeveralLightsPage(): ReactNode {
+  return <VehicleGuard screen={SeveralLights} />;
+}

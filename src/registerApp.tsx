@@ -1,0 +1,23 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AppProviders } from './AppProviders';
+import type { Services } from './contexts/ServicesContext';
+import { enableOfflineCache } from './services/offlineCache';
+
+const routes = require.context('../app', true, /\.tsx$/);
+
+/** Starts the app with the given service implementations. */
+export function registerApp(services: Services): void {
+  enableOfflineCache();
+  registerRootComponent(function App(): ReactNode {
+    return (
+      <AppProviders services={services}>
+        <ExpoRoot context={routes} />
+      </AppProviders>
+    );
+  });
+}
