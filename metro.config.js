@@ -7,4 +7,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The app's one icon font is Ionicons. Paper's optional dependency on this one would add 1.5 MB.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /@expo[\\/]vector-icons[\\/]MaterialCommunityIcons\.js$/,
+].flat();
+
 module.exports = config;

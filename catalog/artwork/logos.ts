@@ -9,7 +9,6 @@ import {
   siHyundai,
   siJeep,
   siKia,
-  siMahindra,
   siMg,
   siMini,
   siMitsubishi,
@@ -28,7 +27,7 @@ import {
 import type { Artwork } from '../../src/types/artwork';
 import { fillPath } from './geometry/shapes';
 
-/** Keyed by brand id. Omits brands that Simple Icons lacks, and Porsche, whose path is 24 KB. */
+/** Keyed by brand id. Omits Porsche (a 24 KB path) and Mahindra (illegible at badge size). */
 export const brandLogos: Record<string, Artwork> = {
   audi: fillPath(siAudi.path),
   bmw: fillPath(siBmw.path),
@@ -40,7 +39,6 @@ export const brandLogos: Record<string, Artwork> = {
   hyundai: fillPath(siHyundai.path),
   jeep: fillPath(siJeep.path),
   kia: fillPath(siKia.path),
-  mahindra: fillPath(siMahindra.path),
   'maruti-suzuki': fillPath(siSuzuki.path),
   mg: fillPath(siMg.path),
   mini: fillPath(siMini.path),

@@ -54,7 +54,12 @@ function compileIcon(state: StateSource, lamp: LampSource, language: Language): 
     brandIds: lamp.brands,
     condition:
       question && badge && answer
-        ? { question: question[language], badge: badge[language], answer: answer[language] }
+        ? {
+            question: question[language],
+            badge: badge[language],
+            answer: answer[language],
+            answerIndex: lamp.states.indexOf(state),
+          }
         : null,
     lookAlikeLampIds: lamp.lookAlikes,
     manualHint: lamp.manualHint,

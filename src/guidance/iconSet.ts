@@ -28,9 +28,11 @@ export function selectIcons(
   );
 }
 
-/** Returns every state of the lamp `lampId`, mildest first. `icons` must be in grid order. */
+/** Returns every state of the lamp `lampId`, in the order of its question's answers. */
 export function getLampStates(icons: WarningIcon[], lampId: string): WarningIcon[] {
-  return icons.filter((icon) => icon.lampId === lampId).reverse();
+  return icons
+    .filter((icon) => icon.lampId === lampId)
+    .sort((a, b) => (a.condition?.answerIndex ?? 0) - (b.condition?.answerIndex ?? 0));
 }
 
 /** Returns the everyday state of each lamp among `icons` that resembles `icon`. */

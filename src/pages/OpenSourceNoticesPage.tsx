@@ -16,16 +16,23 @@ export function OpenSourceNoticesPage(): ReactNode {
     <ScreenFrame hasOwnScrolling title={strings.about.licenses}>
       <LongList
         data={notices}
-        renderItem={({ item, index }) => (
+        renderItem={({ item: { packageNames, paragraphIndexes }, index }) => (
           <>
             <ListRow
-              title={item.packageNames.join(', ')}
+              title={packageNames[0]}
+              subtitle={
+                packageNames.length > 1
+                  ? strings.about.morePackages(packageNames.length - 1)
+                  : undefined
+              }
               trailingGlyph={index === openIndex ? 'chevron-up' : 'chevron-down'}
               onPress={() => setOpenIndex(index === openIndex ? null : index)}
             />
             {index === openIndex && (
               <AppText size="small" isQuiet style={{ paddingVertical: SPACE.md }}>
-                {item.paragraphIndexes.map((i) => paragraphs[i]).join('\n\n')}
+                {[packageNames.join(', '), ...paragraphIndexes.map((i) => paragraphs[i])].join(
+                  '\n\n',
+                )}
               </AppText>
             )}
           </>

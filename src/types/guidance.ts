@@ -43,7 +43,7 @@ export interface WarningIcon extends Advice {
   /** When non-empty, only these brands have the lamp. */
   brandIds: string[];
   /** Null when the lamp has a single state. */
-  condition: { badge: string; question: string; answer: string } | null;
+  condition: { badge: string; question: string; answer: string; answerIndex: number } | null;
   lookAlikeLampIds: string[];
   /** The name that owner's manuals usually print for this lamp. */
   manualHint: string | null;

@@ -11,7 +11,7 @@ import { LampSymbol } from './LampSymbol';
 import { getSeverityLabel, SeverityTag } from './SeverityTag';
 import type { Tile } from './tile';
 
-const SYMBOL_HEIGHT = 74;
+const MAX_SYMBOL_SIZE = 96;
 
 interface Props {
   tile: Tile;
@@ -51,7 +51,7 @@ export const LampTile = memo(function LampTile({
     >
       <LampSymbol
         symbol={tile}
-        size={SYMBOL_HEIGHT}
+        size={Math.min(width, MAX_SYMBOL_SIZE)}
         badge={condition?.badge}
         style={styles.symbol}
       />

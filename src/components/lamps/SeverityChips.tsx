@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Chip } from 'react-native-paper';
 
 import { useDisplay } from '../../contexts/DisplayContext';
-import { RADIUS, SPACE } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme/metrics';
 import { SEVERITIES, type Severity } from '../../types/guidance';
-import { AppText } from '../ui/AppText';
-import { Touchable } from '../ui/Touchable';
+import { useFontSize } from '../ui/AppText';
 
 interface Props {
   /** Null selects all severities. */
@@ -13,33 +13,36 @@ interface Props {
   onSelect: (severity: Severity | null) => void;
 }
 
-/** Paper's Chip is not used: it is 32 dp high and truncates its label at large text sizes. */
 export const SeverityChips = memo(function SeverityChips({
   selectedSeverity,
   onSelect,
 }: Props): ReactNode {
   const { palette, strings } = useDisplay();
+  const fontSize = useFontSize('small');
+  // A Chip is as tall as its label, so the line height sets the touch target.
+  const labelSize = { fontSize, lineHeight: Math.max(MIN_TOUCH_SIZE, 2 * fontSize) };
   return (
     <View style={styles.row}>
       {[null, ...SEVERITIES].map((severity) => {
         const isSelected = severity === selectedSeverity;
         const label = severity === null ? strings.grid.all : strings.severity[severity];
-        const colors = isSelected
-          ? { backgroundColor: palette.primary, borderColor: palette.primary }
-          : { backgroundColor: palette.surface, borderColor: palette.divider };
         return (
-          <Touchable
+          <Chip
             key={label}
-            aria-label={isSelected ? strings.common.selected(label) : label}
+            selected={isSelected}
+            showSelectedCheck={false}
+            // Paper does not expose `selected` on the web, so the label carries it.
+            accessibilityLabel={isSelected ? strings.common.selected(label) : label}
             onPress={() => onSelect(isSelected ? null : severity)}
-            style={styles.target}
+            style={[styles.chip, { backgroundColor: isSelected ? palette.primary : palette.field }]}
+            textStyle={[
+              styles.label,
+              labelSize,
+              { color: isSelected ? palette.onPrimary : palette.text },
+            ]}
           >
-            <View style={[styles.chip, colors]}>
-              <AppText size="small" isBold color={isSelected ? palette.onPrimary : palette.text}>
-                {label}
-              </AppText>
-            </View>
-          </Touchable>
+            {label}
+          </Chip>
         );
       })}
     </View>
@@ -47,14 +50,13 @@ export const SeverityChips = memo(function SeverityChips({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-  target: { flexGrow: 1, paddingVertical: SPACE.xs },
-  chip: {
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  chip: { flexGrow: 1, minWidth: 60, borderWidth: 0, borderRadius: RADIUS.round },
+  label: {
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.sm,
-    borderWidth: 1,
-    borderRadius: RADIUS.round,
+    marginVertical: 0,
+    marginLeft: SPACE.xs,
+    fontWeight: '700',
+    textAlign: 'center',
   },
 });

@@ -6,10 +6,20 @@ import { isValidCityOrPin } from '../../services/nearbyPlaces';
 import { ActionButton } from '../ui/ActionButton';
 import { FormField } from '../ui/FormField';
 
-export function CityOrPinForm({ onSearch }: { onSearch: (cityOrPin: string) => void }): ReactNode {
+interface Props {
+  onEdit: () => void;
+  onSearch: (cityOrPin: string) => void;
+}
+
+export function CityOrPinForm({ onEdit, onSearch }: Props): ReactNode {
   const { nearby } = useDisplay().strings;
   const [text, setText] = useState('');
   const [hasError, setHasError] = useState(false);
+
+  function editText(nextText: string): void {
+    setText(nextText);
+    onEdit();
+  }
 
   function submitText(): void {
     const isValid = isValidCityOrPin(text);
@@ -27,11 +37,11 @@ export function CityOrPinForm({ onSearch }: { onSearch: (cityOrPin: string) => v
         placeholder={nearby.cityOrPinPlaceholder}
         enterKeyHint="search"
         value={text}
-        onChangeText={setText}
+        onChangeText={editText}
         onSubmitEditing={submitText}
         error={hasError ? nearby.cityOrPinInvalid : null}
       />
-      <ActionButton glyph="search" label={nearby.search} onPress={submitText} />
+      <ActionButton variant="outlined" glyph="search" label={nearby.search} onPress={submitText} />
     </>
   );
 }

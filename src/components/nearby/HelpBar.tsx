@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import { getBrand } from '../../services/catalog';
-import { EMERGENCY_NUMBER, getCallUrl, HIGHWAY_NUMBER } from '../../services/externalLinks';
+import { getCallUrl } from '../../services/externalLinks';
 import { getVehicleHref } from '../../services/navigation';
 import { SPACE } from '../../theme/metrics';
 import type { Vehicle } from '../../types/vehicle';
@@ -22,11 +22,13 @@ export function HelpBar({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const callTarget = helpline
     ? {
         label:
-          helpline.kind === 'roadside' ? call.call(brand.serviceSearchTerm) : call.callCustomerCare,
+          helpline.kind === 'roadside'
+            ? call.callBrand(brand.serviceSearchTerm)
+            : call.callCustomerCare,
         url: getCallUrl(helpline.number),
       }
     : {
-        label: call.callEither(HIGHWAY_NUMBER, EMERGENCY_NUMBER),
+        label: call.callForHelp,
         onPress: () => setIsChoosingNumber(true),
       };
 

@@ -7,44 +7,47 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { CityOrPinForm } from './CityOrPinForm';
 
-/** The two ways to give an origin. The location button always has its reason above it. */
+/** The only control that can show the permission prompt, so the reason always precedes it. */
+function LocationRequest({
+  isPrimary,
+  onPress,
+}: {
+  isPrimary?: boolean;
+  onPress: () => void;
+}): ReactNode {
+  const { nearby } = useDisplay().strings;
+  return (
+    <>
+      <AppText size="small" isQuiet>
+        {nearby.reason}
+      </AppText>
+      <ActionButton
+        variant={isPrimary ? 'filled' : 'text'}
+        glyph="locate"
+        label={nearby.useLocation}
+        onPress={onPress}
+      />
+    </>
+  );
+}
+
+/** The two ways to give an origin: the device's position, or a city or PIN. */
 export function LookupControls({ lookup }: { lookup: NearbyLookup }): ReactNode {
   const { nearby } = useDisplay().strings;
   const [prefersText, setPrefersText] = useState(false);
   const problem = lookup.state.status === 'no-position' ? lookup.state.problem : null;
-  const hasLocationFailed = problem !== null && problem !== 'undetermined';
-  const showsTextForm = prefersText || hasLocationFailed;
-  const showsLocationButton = problem !== null || lookup.isTextSearch;
-
-  function searchByText(cityOrPin: string): void {
-    setPrefersText(true);
-    lookup.searchByText(cityOrPin);
-  }
-
-  function searchByPosition(): void {
-    // Keeps an open form mounted, so that its text survives the attempt.
-    setPrefersText(showsTextForm);
-    lookup.searchByPosition();
-  }
+  const isFirstUse = problem === 'undetermined';
+  const hasLocationFailed = problem !== null && !isFirstUse;
+  const showsTextForm = prefersText || problem !== null;
+  const { searchByPosition } = lookup;
 
   return (
     <>
       {hasLocationFailed && <Notice isAlert>{nearby.locationProblem[problem]}</Notice>}
-      {showsTextForm && <CityOrPinForm onSearch={searchByText} />}
-      {showsLocationButton && (
-        <>
-          <AppText size="small" isQuiet>
-            {nearby.reason}
-          </AppText>
-          <ActionButton
-            variant={showsTextForm ? 'text' : 'filled'}
-            glyph="locate"
-            label={nearby.useLocation}
-            onPress={searchByPosition}
-          />
-        </>
-      )}
-      {!showsTextForm && (
+      {isFirstUse && <LocationRequest isPrimary onPress={searchByPosition} />}
+      {showsTextForm ? (
+        <CityOrPinForm onEdit={() => setPrefersText(true)} onSearch={lookup.searchByText} />
+      ) : (
         <ActionButton
           variant="text"
           glyph="create-outline"
@@ -52,6 +55,7 @@ export function LookupControls({ lookup }: { lookup: NearbyLookup }): ReactNode 
           onPress={() => setPrefersText(true)}
         />
       )}
+      {(hasLocationFailed || lookup.isTextSearch) && <LocationRequest onPress={searchByPosition} />}
     </>
   );
 }

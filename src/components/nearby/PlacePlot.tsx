@@ -18,11 +18,23 @@ export interface PlaceMapProps {
   position: Coordinates | null;
 }
 
+/** Places located by one PIN share a point, and so share a marker such as "2–5". */
+function createPlaceMarkers(places: NearbyPlace[]): { point: Coordinates; label: string }[] {
+  const pointKeys = places.map(({ lat, lon }) => `${lat},${lon}`);
+  return [...new Set(pointKeys)].map((key) => {
+    const [first, last] = [pointKeys.indexOf(key), pointKeys.lastIndexOf(key)];
+    return {
+      point: places[first],
+      label: first === last ? `${first + 1}` : `${first + 1}–${last + 1}`,
+    };
+  });
+}
+
 /** Plots the places to scale without map tiles, so it contacts no host. */
 export function PlacePlot({ places, position }: PlaceMapProps): ReactNode {
   const { palette, strings } = useDisplay();
   const markers = [
-    ...places.map((point, index) => ({ point, label: `${index + 1}`, color: palette.primary })),
+    ...createPlaceMarkers(places).map((marker) => ({ ...marker, color: palette.primary })),
     ...(position ? [{ point: position, label: strings.nearby.you, color: palette.text }] : []),
   ].reverse();
   const { center, latSpan, lonSpan } = getMapBounds(markers.map(({ point }) => point));
@@ -39,8 +51,8 @@ export function PlacePlot({ places, position }: PlaceMapProps): ReactNode {
   return (
     <Panel testID="place-plot">
       <View accessible role="img" aria-label={strings.nearby.mapLabel} style={styles.plot}>
-        <View style={[styles.ring, styles.outerRing, { borderColor: palette.divider }]} />
-        <View style={[styles.ring, styles.innerRing, { borderColor: palette.divider }]} />
+        <View style={[styles.gridLines, styles.columns, { borderColor: palette.divider }]} />
+        <View style={[styles.gridLines, styles.rows, { borderColor: palette.divider }]} />
         <MaxTextScale value={1}>
           {markers.map(({ point, label, color }) => (
             <View
@@ -67,9 +79,9 @@ export function PlacePlot({ places, position }: PlaceMapProps): ReactNode {
 
 const styles = StyleSheet.create({
   plot: { alignSelf: 'center', width: PLOT_SIZE + MARKER_SIZE, height: PLOT_SIZE + MARKER_SIZE },
-  ring: { position: 'absolute', borderWidth: 1, borderRadius: RADIUS.round },
-  outerRing: { inset: 0 },
-  innerRing: { inset: '25%' },
+  gridLines: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+  columns: { left: '33%', right: '33%', borderLeftWidth: 1, borderRightWidth: 1 },
+  rows: { top: '33%', bottom: '33%', borderTopWidth: 1, borderBottomWidth: 1 },
   marker: {
     position: 'absolute',
     minWidth: MARKER_SIZE,

@@ -22,7 +22,7 @@ interface Props {
 export function ModalDialog({ title, onDismiss, children }: Props): ReactNode {
   const { palette, strings } = useDisplay();
   const insets = useSafeAreaInsets();
-  const colors = { backgroundColor: palette.surface, borderColor: palette.divider };
+  const colors = { backgroundColor: palette.surface, borderColor: palette.outline };
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
       <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
