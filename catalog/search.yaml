@@ -3,10 +3,10 @@ stopWords:
   - light lights lite ligt ligth lihgt lamp lamps warning warnings warnig warining symbol symbols simbol sign signs icon logo telltale dashboard dash cluster
   - the a an is are was were be been being am my our your it its this that there these of in on at to for from by with and or but as so if then than
   - i me we you what why how which does do did has have had will would should could mean means meaning please plz pls help
-  - look looks looking like shape shaped type kind sort thing something some colour color coloured colored small little very too just also suddenly
+  - look looks looking like shape shaped type kind sort thing something some colour color coloured colored small little very too just also suddenly itself automatically
   - show shows showing shown says saying written come comes coming came appear appears appeared glow glows glowing lit see seen became become getting got feel feels
   - batti bati battee battiyan lait laait nishan nishaan chinh wala wali wale vala vali vale waala waali jaisa jaisi jaise jesa jesi jese tarah rang
-  - aa raha rahi rahe rha rhi rhe hai hain he hei tha thi ho hua hui hue hota hoti gaya gayi gai gaye gya gyi aata aati aaya aayi jata jati jaata jaati
+  - aa raha rahi rahe rha rhi rhe hai hain h he hei tha thi ho hua hui hue hota hoti gaya gayi gai gaye gya gyi aata aati aaya aayi jata jati jaata jaati
   - ka ki ke ko se mein mai main par pe aur ya ye yeh wo ek kya kyu kyun kyon matlab mera meri mere bhi hi toh kuch bahut bohot bahot kar karta karti
   - dikh dikha dikhai dikhta dikhti bana bani likha likhi jal jali jalti jalta jalne
   - बत्ती बत्तियाँ लाइट लाईट निशान चिह्न चिन्ह सिंबल साइन वार्निंग चेतावनी डैशबोर्ड वाला वाली वाले जैसा जैसी जैसे तरह रंग आकार
@@ -17,12 +17,12 @@ stopWords:
 # Words that are searched as one. The first word of each entry names the group.
 synonyms:
   # Colors and states. The search refers to these seven groups by name.
-  - red laal lal लाल
-  - amber yellow yelow yello yellw orange ornage orenge peela peeli peele pila pili pile narangi पीला पीली पीले नारंगी ऑरेंज
-  - green grean hara hari hare हरा हरी हरे
-  - blue blu neela neeli neele nila nili नीला नीली नीले
-  - white grey gray safed सफ़ेद
-  - flashing flash flashes flashed blinking blink blinks blinked blinkng blinkin bliking flickering flicker flickers bujh bujhti timtima lapak ब्लिंक बुझ बुझती टिमटिमा टिमटिमाती झपक
+  - red laal lal लाल रेड
+  - amber yellow yelow yello yellw orange ornage orenge peela peeli peele pila pili pile narangi पीला पीली पीले नारंगी ऑरेंज येलो यलो
+  - green grean hara hari hare हरा हरी हरे ग्रीन
+  - blue blu neela neeli neele nila nili नीला नीली नीले ब्लू
+  - white grey gray safed सफ़ेद व्हाइट वाइट
+  - flashing flash flashes flashed blinking blink blinks blinked blinkng blinkin bliking flickering flicker flickers bujh bujhti timtima lapak ब्लिंक ब्लिंकिंग फ़्लैश बुझ बुझती टिमटिमा टिमटिमाती झपक
   - steady solid constant constantly continuous continuously lagatar lagataar लगातार
   # Parts.
   - car cars vehicle gadi gaadi gaddi gari gaari गाड़ी कार
@@ -61,18 +61,52 @@ synonyms:
   - check chek चेक
   - water pani paani पानी
   - air hawa hava हवा
+  # English words written in Devanagari.
+  - power पावर
+  - service सर्विस
+  - sensor सेंसर
+  - system सिस्टम
+  - parking पार्किंग
+  - speed स्पीड
+  - fuel फ़्यूल ईंधन
+  - pump पंप
+  - tank tanki टैंक टंकी
+  - spring स्प्रिंग
+  - coil कॉइल
+  - plug प्लग
+  - heater हीटर
+  - motor मोटर
+  - mode मोड
+  - auto ऑटो
+  - stop स्टॉप
+  - off ऑफ़
+  - high हाई
+  - beam बीम
+  - level लेवल
+  - steam bhaap भाप
+  - radiator रेडिएटर
+  - puncture panchar puncher पंचर पंक्चर
+  - pickup पिकअप
+  - helicopter हेलीकॉप्टर
+  - indicator इंडिकेटर
+  - head हेड हेडलाइट
+  - bulb बल्ब
+  - wiper wipers वाइपर
+  - remote रिमोट
+  - cup कप
+  - ball बॉल गेंद
   # Shapes.
-  - exclamation exclaimation exclamatory विस्मयादिबोधक विस्मय
-  - circle circles circular round ring gol gola gole ghera गोल गोला गोले घेरा घेरे
+  - exclamation exclaimation exclamatory विस्मयादिबोधक एक्सक्लेमेशन विस्मय
+  - circle circles circular round ring gol gola gole ghera गोल गोला गोले घेरा घेरे सर्कल सर्किल राउंड रिंग
   - brackets bracket parentheses parenthesis ब्रैकेट कोष्ठक
-  - triangle triangular tikon tikona trikon tribhuj त्रिकोण तिकोन तिकोना त्रिभुज
-  - box rectangle rectangular square dabba dabbe dibba dibbe डिब्बा डिब्बे डब्बा
+  - triangle triangular tikon tikona trikon tribhuj त्रिकोण तिकोन तिकोना त्रिभुज ट्रायंगल ट्राइएंगल
+  - box rectangle rectangular square dabba dabbe dibba dibbe डिब्बा डिब्बे डब्बा बॉक्स
   - wavy wave waves squiggly wiggly curvy lehar lahar लहर लहरें लहरों
-  - arrow arrows teer तीर
+  - arrow arrows teer तीर ऐरो
   - drop drops droplet droplets drip dripping boond boonde bund बूँद बूँदें
   - dots dot dotted bindi bindu बिंदी बिंदु
   - person man guy human figure aadmi admi insaan banda आदमी इंसान व्यक्ति
-  - spanner wrench pana paana पाना रिंच
+  - spanner wrench pana paana पाना रिंच स्पैनर
   - tortoise turtle kachua kachhua kachuwa kachuve kachue kachhue कछुआ कछुए कछुवा
   - lightning bolt thunder thunderbolt bijli बिजली
   - lock padlock tala taala ताला ताले लॉक
@@ -80,16 +114,16 @@ synonyms:
   - under below beneath underneath neeche niche नीचे
   # Symptoms.
   - not no nahi nahin nhi nai नहीं नही
-  - hot heat heating heated overheat overheats overheating overheated garam garm गरम गर्म हीट ओवरहीट
+  - hot heat heating heated overheat overheats overheating overheated garam garm गरम गर्म हीट ओवरहीट ओवरहीटिंग हॉट hiting
   - cold cool thanda thandi ठंडा ठंडी
-  - low less kam कम
+  - low less kam कम लो
   - empty finished khatam khatm khali ख़त्म खतम खाली
   - hard heavy stiff tight bhari bhaari sakht kadak भारी सख़्त टाइट हार्ड कड़क
-  - open opened ajar khula khuli khule खुला खुली खुले
+  - open opened ajar khula khuli khule खुला खुली खुले ओपन
   - leak leaks leaking leakage risav लीक लीकेज रिसाव
-  - smell smells smelling odour badbu badboo gandh बदबू गंध महक
-  - smoke smoking dhua dhuan dhuaa dhuwa धुआँ धुआ धुएँ
+  - smell smells smelling odour badbu badboo gandh बदबू गंध महक स्मेल
+  - smoke smoking dhua dhuan dhuaa dhuwa धुआँ धुआ धुएँ स्मोक
   - noise sound awaz aawaz awaaz आवाज़
   - jerk jerks jerking jerky jhatka jhatke झटका झटके
   - shaking shake shakes vibration vibrating vibrates shudder shuddering kaanp काँप कंपन
-  - fault faulty error problem issue malfunction failure fail failed kharab kharabi dikkat ख़राब ख़राबी दिक्कत फेल
+  - fault faulty error problem issue malfunction failure fail failed kharab kharabi dikkat ख़राब ख़राबी दिक्कत फेल फ़ॉल्ट एरर प्रॉब्लम समस्या गड़बड़

@@ -119,6 +119,7 @@ keywords:
       sieve,
       honeycomb,
       domino,
+      exhaust puff with dots,
     ]
   messages:
     [

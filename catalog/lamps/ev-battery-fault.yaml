@@ -78,6 +78,8 @@ keywords:
       power battery fault,
       battery fault stop safely,
       stop vehicle and check battery,
+      evacuate immediately,
+      critical battery malfunction,
     ]
   symptoms:
     [

@@ -85,6 +85,8 @@ keywords:
       EV will not start,
       EV breakdown,
       EV will not go into drive,
+      shifts to neutral while driving,
+      gear drops from D to N,
     ]
   hindi:
     [

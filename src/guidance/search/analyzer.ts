@@ -7,6 +7,8 @@ import { splitIntoWords, stemWord } from './words';
 const STATE_WORDS = ['flashing', 'steady'];
 
 export interface ParsedQuery {
+  /** True for blank text, and for text whose words are all stop words. */
+  isEmpty: boolean;
   colors: LitColor[];
   /** The words that identify a lamp: all but stop words, colors and state words. */
   words: string[];
@@ -33,11 +35,11 @@ export function createAnalyzer({ stopWords, synonyms }: SearchVocabulary): Analy
   }
 
   function parseQuery(query: string): ParsedQuery {
-    const words = splitIntoWords(query.slice(0, MAX_INPUT_LENGTH)).filter(
-      (word) => !stopWordSet.has(word),
-    );
+    const allWords = splitIntoWords(query.slice(0, MAX_INPUT_LENGTH));
+    const words = allWords.filter((word) => !stopWordSet.has(word));
     const modifiers = [...LIT_COLORS, ...STATE_WORDS];
     return {
+      isEmpty: query.trim() === '' || (allWords.length > 0 && words.length === 0),
       colors: LIT_COLORS.filter((color) => words.map(getHeadWord).includes(color)),
       words: words.filter((word) => !modifiers.includes(getHeadWord(word))),
       terms: words.map(getTerm),

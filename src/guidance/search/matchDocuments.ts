@@ -58,7 +58,8 @@ export function matchDocuments(
   documents: IndexedDocument[],
   { words, colors }: ParsedQuery,
 ): ScoredDocument[] {
-  const phraseMatches = matchPhrase(index, documents, words);
+  // A single letter is the start of a word being typed, not a phrase.
+  const phraseMatches = words.join('').length > 1 ? matchPhrase(index, documents, words) : [];
   const matches = phraseMatches.length > 0 ? phraseMatches : matchWords(index, documents, words);
   return filterByColor(matches, colors);
 }

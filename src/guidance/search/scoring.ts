@@ -1,30 +1,16 @@
 import type { SearchResult } from 'minisearch';
 
 import type { IndexedDocument, SearchIndex } from './searchIndex';
+import { searchTerm } from './searchTerm';
 
 /** Indexed by `prevalenceRank`. */
 const PREVALENCE_WEIGHTS = [1.25, 1.12, 1];
-const MIN_FUZZY_LENGTH = 4;
-const TWO_TYPO_LENGTH = 7;
 /** A query is nonsense when no document matches this share of its terms. */
 const MIN_MATCHED_TERM_SHARE = 1 / 3;
 
 export interface ScoredDocument {
   document: IndexedDocument;
   score: number;
-}
-
-/** Matches `term` exactly, and by prefix or with typos only when the index lacks it. */
-function searchTerm({ miniSearch }: SearchIndex, term: string, isLast: boolean): SearchResult[] {
-  const exactResults = miniSearch.search(term);
-  if (exactResults.length > 0) {
-    return exactResults;
-  }
-  const typoCount = term.length >= TWO_TYPO_LENGTH ? 2 : Number(term.length >= MIN_FUZZY_LENGTH);
-  return miniSearch.search(term, {
-    prefix: isLast || term.length >= MIN_FUZZY_LENGTH,
-    fuzzy: typoCount,
-  });
 }
 
 /** Returns 0 to 1: how closely the document's best single phrase equals the query. */

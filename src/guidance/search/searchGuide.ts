@@ -75,7 +75,7 @@ export function searchGuide(
   text: string,
 ): SearchMatch[] | null {
   const query = index.analyzer.parseQuery(text);
-  if (query.terms.length === 0) {
+  if (query.isEmpty) {
     return null;
   }
   while (index.indexNextDocument()) {

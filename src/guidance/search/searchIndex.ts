@@ -2,6 +2,13 @@ import MiniSearch from 'minisearch';
 
 import type { SearchData, SearchDocument } from '../../types/search';
 import { createAnalyzer, type Analyzer } from './analyzer';
+import { stemWord } from './words';
+
+// Text reaches MiniSearch already analyzed.
+const PREANALYZED_TEXT = {
+  tokenize: (text: string): string[] => text.split(' '),
+  processTerm: (term: string): string => term,
+};
 
 export interface IndexedDocument extends SearchDocument {
   /** Every name and keyword, separated by "|". */
@@ -13,6 +20,8 @@ export interface IndexedDocument extends SearchDocument {
 export interface SearchIndex {
   analyzer: Analyzer;
   miniSearch: MiniSearch;
+  /** Finds a synonym group's term from a prefix or misspelling of any of its words. */
+  synonymSearch: MiniSearch;
   documents: Map<string, IndexedDocument>;
   /** Indexes one more document. Returns false when none was left. */
   indexNextDocument(): boolean;
@@ -24,12 +33,18 @@ export function createSearchIndex(data: SearchData): SearchIndex {
   const documents = new Map<string, IndexedDocument>();
   const miniSearch = new MiniSearch({
     fields: ['names', 'keywords'],
-    // Text reaches MiniSearch already analyzed.
-    tokenize: (text) => text.split(' '),
-    processTerm: (term) => term,
+    ...PREANALYZED_TEXT,
     // A small `b` avoids penalizing common lamps for their long keyword lists.
     searchOptions: { boost: { names: 0.4 }, bm25: { k: 2, b: 0.2, d: 0.5 } },
   });
+
+  const synonymSearch = new MiniSearch({ fields: ['stems'], ...PREANALYZED_TEXT });
+  synonymSearch.addAll(
+    data.synonyms.map((group) => ({
+      id: stemWord(group[0]),
+      stems: group.map(stemWord).join(' '),
+    })),
+  );
 
   function indexNextDocument(): boolean {
     const document = data.documents[documents.size];
@@ -48,5 +63,5 @@ export function createSearchIndex(data: SearchData): SearchIndex {
     return true;
   }
 
-  return { analyzer, miniSearch, documents, indexNextDocument };
+  return { analyzer, miniSearch, synonymSearch, documents, indexNextDocument };
 }

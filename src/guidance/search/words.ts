@@ -1,9 +1,10 @@
-import { convertToLatinDigits } from '../../utils/text';
+import { collapseWhitespace, convertToLatinDigits } from '../../utils/text';
 
 type Rewrite = [pattern: RegExp, replacement: string];
 
 /** Typed imitations of a symbol become words; any other punctuation is a separator. */
 const SYMBOL_REWRITES: Rewrite[] = [
+  [/[(\\|]\s*_+\s*!\s*_+\s*[)/|]/g, ' exclamation horseshoe '],
   [/[([{]\s*!+\s*[)\]}]/g, ' exclamation brackets '],
   [/[([{]\s*([apih])\s*[)\]}]/g, ' letter$1 brackets '],
   [/\/\s*!\s*\\|⚠/g, ' triangle exclamation '],
@@ -11,14 +12,26 @@ const SYMBOL_REWRITES: Rewrite[] = [
   [/\b(with|and|aur|red|yellow|amber|orange|circle|triangle)\s+!/g, '$1 exclamation '],
   // "A" is a letter on the symbol only in these phrases; elsewhere it is the article.
   [/\b(?:letter|capital|alphabet)\s+([apih])\b/g, 'letter$1'],
-  [/^\s*([apih])\s*$/g, 'letter$1'],
+  [/(?:^|(?:red|green|yellow|amber|orange|white) )([aih])(?: light)?$/g, '$& letter$1'],
   [
-    /\b([ai])(?=\s+(?:in|inside|with|off|symbol|sign|likha|wal[aie])\b|\s+(?:लिखा|वाल))/g,
+    /\b([aih])(?=\s+(?:in|inside|with|off|symbol|sign|likha|wal[aie])\b|\s+(?:लिखा|वाल))/g,
     'letter$1',
   ],
-  [/\b([ph])\b/g, 'letter$1'],
+  [/\bp\b/g, 'letterp'],
+];
+
+const ENGLISH_REWRITES: Rewrite[] = [
+  // "Headlight" must equal "head light", whose second word is a stop word.
+  [/([a-z]{3})(light|lamp)s?\b/g, '$1 $2'],
   [/\b(?:won|can|don|doesn|didn|isn)['’]?t\b|\bcannot\b/g, 'not'],
   [/['’]s\b/g, ''],
+];
+
+/** "On the meter" says where the lamp is; "meter" alone may describe its shape. */
+const LOCATION_REWRITES: Rewrite[] = [
+  [/\b(?:in|on) (?:the |my )?(?:speedo)?(?:meter|display|screen|panel)\b/g, ' '],
+  [/\b(?:speedo)?(?:meter|mitar|display|screen) (?:me|mein|mai|pe|par)\b/g, ' '],
+  [/(?:स्पीडो)?(?:मीटर|डिस्प्ले|स्क्रीन) (?:में|मे|पर|पे)(?= |$)/g, ' '],
 ];
 
 /** Merges the spellings of one Hindi word: nukta, nasal signs, vowel length and the English "o". */
@@ -45,11 +58,18 @@ const STEM_REWRITES: Rewrite[] = [
   [/ck|q/g, 'k'],
   [/w/g, 'v'],
   [/z/g, 'j'],
-  [/([^eo\d])\1+/g, '$1'],
+  [/([^eo\d])\1/g, '$1'],
   [/y$/, 'i'],
 ];
 /** Shorter words are mostly abbreviations, such as ABS and EPS. */
 const MIN_STEMMED_LENGTH = 4;
+
+const WORD_REWRITES = [
+  ...LOCATION_REWRITES,
+  ...SYMBOL_REWRITES,
+  ...ENGLISH_REWRITES,
+  ...DEVANAGARI_REWRITES,
+];
 
 function applyRewrites(text: string, rewrites: Rewrite[]): string {
   return rewrites.reduce(
@@ -60,8 +80,10 @@ function applyRewrites(text: string, rewrites: Rewrite[]): string {
 
 /** Splits `text` into words that are independent of case, punctuation and Devanagari spelling. */
 export function splitIntoWords(text: string): string[] {
-  const lowerCaseText = convertToLatinDigits(text.normalize('NFKD')).toLowerCase();
-  return applyRewrites(lowerCaseText, [...SYMBOL_REWRITES, ...DEVANAGARI_REWRITES])
+  const lowerCaseText = convertToLatinDigits(
+    collapseWhitespace(text).normalize('NFKC'),
+  ).toLowerCase();
+  return applyRewrites(lowerCaseText, WORD_REWRITES)
     .split(/[^a-z0-9\u0900-\u0963]+/)
     .filter(Boolean);
 }
