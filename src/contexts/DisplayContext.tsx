@@ -1,9 +1,9 @@
-import { useLocales } from 'expo-localization';
 import { createContext, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { useRequiredContext } from '../hooks/useRequiredContext';
+import { useSystemLanguageCode } from '../hooks/useSystemLanguageCode';
 import { getStrings } from '../i18n/languages';
 import type { Strings } from '../i18n/locales/en';
 import { getBrowserFontScale } from '../theme/browserFontScale';
@@ -31,12 +31,12 @@ const DisplayContext = createContext<Display | null>(null);
 
 export function DisplayProvider({ children }: { children: ReactNode }): ReactNode {
   const { settings } = useSettings();
-  const [systemLocale] = useLocales();
+  const systemLanguageCode = useSystemLanguageCode();
   const systemTheme = useColorScheme();
   const { fontScale: nativeFontScale } = useWindowDimensions();
   const [browserFontScale] = useState(getBrowserFontScale);
 
-  const language = settings.language ?? (systemLocale.languageCode === 'hi' ? 'hi' : 'en');
+  const language = settings.language ?? (systemLanguageCode === 'hi' ? 'hi' : 'en');
   const palette = (settings.theme ?? systemTheme) === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
   const settingScale = settings.textSize === 'large' ? LARGE_TEXT_SCALE : 1;
   const textScale = settingScale * browserFontScale * nativeFontScale;

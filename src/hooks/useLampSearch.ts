@@ -5,10 +5,13 @@ import { createSearchIndex } from '../guidance/search/searchIndex';
 import type { VehicleGuide } from '../guidance/vehicleGuide';
 import { getSearchData } from '../services/catalog';
 import { memoize } from '../utils/memoize';
+import { scheduleAfterFrame } from '../utils/scheduling';
 
 /** Indexing waits for the grid to be drawn, then runs in slices shorter than a frame. */
 const INDEXING_DELAY_MS = 300;
-const INDEXING_SLICE_MS = 8;
+const INDEXING_SLICE_MS = 10;
+/** Run once after indexing, so that the first keystroke does not load the search modules. */
+const WARM_UP_QUERY = 'red engn';
 
 const getSearchIndex = memoize(createSearchIndex);
 
@@ -20,14 +23,15 @@ export function useLampSearch(guide: VehicleGuide, query: string): SearchMatch[]
       const index = getSearchIndex(getSearchData());
       while (index.indexNextDocument()) {
         if (Date.now() >= deadline) {
-          timer = setTimeout(indexSlice);
+          cancelSlice = scheduleAfterFrame(indexSlice);
           return;
         }
       }
+      searchGuide(index, guide, WARM_UP_QUERY);
     }
-    let timer = setTimeout(indexSlice, INDEXING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+    let cancelSlice = scheduleAfterFrame(indexSlice, INDEXING_DELAY_MS);
+    return () => cancelSlice();
+  }, [guide]);
 
   return useMemo(
     () => (query === '' ? null : searchGuide(getSearchIndex(getSearchData()), guide, query)),

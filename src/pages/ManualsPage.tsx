@@ -73,7 +73,6 @@ export function ManualsPage(): ReactNode {
       }
     >
       <LongList
-        tabIndex={0}
         data={entries}
         renderItem={({ item }) => <ManualCard {...item} />}
         ListEmptyComponent={

@@ -10,6 +10,7 @@ import { VerdictSummary } from '../components/lamps/VerdictSummary';
 import { WarningScreen } from '../components/lamps/WarningScreen';
 import { ManualSection } from '../components/manuals/ManualSection';
 import { AppText } from '../components/ui/AppText';
+import { DeferredMount } from '../components/ui/DeferredMount';
 import { Section } from '../components/ui/Section';
 import { useDisplay } from '../contexts/DisplayContext';
 import { resolveWarning } from '../guidance/warning';
@@ -36,8 +37,10 @@ function WarningDetail({ guide }: GuideProps): ReactNode {
         <AppText testID="meaning">{warning.meaning}</AppText>
       </Section>
       <StepList steps={warning.steps} />
-      <ManualSection vehicle={guide.vehicle} warning={warning} />
-      <LookAlikes guide={guide} icon={icon} />
+      <DeferredMount>
+        <ManualSection vehicle={guide.vehicle} warning={warning} />
+        <LookAlikes guide={guide} icon={icon} />
+      </DeferredMount>
     </WarningScreen>
   );
 }

@@ -1,13 +1,14 @@
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme: importing it would bundle all of Paper.
+import { DefaultTheme } from 'react-native-paper';
 
 import type { Palette } from './palette';
 
-export function createPaperTheme(palette: Palette): MD3Theme {
-  const baseTheme = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+export function createPaperTheme(palette: Palette): typeof DefaultTheme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: palette.isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: palette.primary,
       onPrimary: palette.onPrimary,
       background: palette.page,

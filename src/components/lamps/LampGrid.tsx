@@ -9,6 +9,9 @@ import { LampTile } from './LampTile';
 import { SeverityHeading } from './SeverityHeading';
 import type { Tile } from './tile';
 
+/** The rows that fit a small phone. Search results share the screen with the keyboard. */
+const INITIAL_ROW_COUNTS = { grouped: 4, ranked: 2 };
+
 interface Props {
   tiles: Tile[];
   /** Keeps the order of `tiles` and tags each with its severity, in place of the three groups. */
@@ -67,6 +70,7 @@ export function LampGrid({
     <LongList
       data={rows}
       filterKey={filterKey}
+      initialRowCount={isRanked ? INITIAL_ROW_COUNTS.ranked : INITIAL_ROW_COUNTS.grouped}
       getItemType={getRowType}
       renderItem={renderRow}
       ListHeaderComponent={header}

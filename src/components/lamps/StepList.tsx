@@ -10,17 +10,14 @@ const NUMBER_SIZE = 24;
 
 export function StepList({ steps }: { steps: string[] }): ReactNode {
   const { palette, strings, textScale, isStackedLayout } = useDisplay();
-  const size = NUMBER_SIZE * textScale;
-  const numberStyle = { width: size, height: size, backgroundColor: palette.field };
+  const numberStyle = { width: NUMBER_SIZE * textScale, backgroundColor: palette.field };
   return (
     <Section title={strings.detail.steps}>
       {steps.map((step, index) => (
         <View key={step} accessible style={!isStackedLayout && styles.row}>
-          <View style={[styles.number, numberStyle]}>
-            <AppText size="small" isBold>
-              {index + 1}
-            </AppText>
-          </View>
+          <AppText size="small" isBold align="center" style={[styles.number, numberStyle]}>
+            {index + 1}
+          </AppText>
           <AppText testID={`step-${index + 1}`} isBold={index === 0}>
             {step}
           </AppText>
@@ -32,5 +29,11 @@ export function StepList({ steps }: { steps: string[] }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10 },
-  number: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.round },
+  number: {
+    alignSelf: 'flex-start',
+    flexShrink: 0,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+    overflow: 'hidden',
+  },
 });

@@ -6,6 +6,7 @@ import type { Warning } from '../../types/guidance';
 import type { Vehicle } from '../../types/vehicle';
 import { HelpBar } from '../nearby/HelpBar';
 import { AppText } from '../ui/AppText';
+import { DeferredMount } from '../ui/DeferredMount';
 import { ScreenFrame } from '../ui/ScreenFrame';
 import { AnswerActions } from './AnswerActions';
 
@@ -23,7 +24,11 @@ export function WarningScreen({ title, vehicle, warning, children }: Props): Rea
     <ScreenFrame
       title={title}
       subtitle={formatVehicle(vehicle, strings)}
-      actions={<AnswerActions vehicle={vehicle} answer={formatWarning(warning, strings)} />}
+      actions={
+        <DeferredMount>
+          <AnswerActions vehicle={vehicle} answer={formatWarning(warning, strings)} />
+        </DeferredMount>
+      }
       footer={warning.canDrive !== 'yes' && <HelpBar vehicle={vehicle} />}
     >
       {children}

@@ -1,37 +1,32 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SPACE } from '../../theme/metrics';
+import { useIsSettled } from '../../hooks/useIsSettled';
+import { OVERDRAW_DELAY_MS, SCROLL_VIEW_PROPS, type LongListProps } from './longListProps';
 
 const NO_POSITION_ANCHORING = { disabled: true };
-
-interface Props<T> extends FlashListProps<T> {
-  /** The list scrolls to the top whenever this value changes. */
-  filterKey?: string;
-}
+const OVERDRAW_DISTANCE = 250;
 
 /** A virtualized list with the screen's padding and keyboard behavior. */
-export function LongList<T>({ filterKey, ...listProps }: Props<T>): ReactNode {
+export function LongList<T>({
+  filterKey = '',
+  initialRowCount,
+  ...listProps
+}: LongListProps<T>): ReactNode {
   const listRef = useRef<FlashListRef<T>>(null);
+  const isSettled = useIsSettled(filterKey, OVERDRAW_DELAY_MS);
 
   useEffect(() => {
-    if (listRef.current?.getAbsoluteLastScrollOffset()) {
-      listRef.current.scrollToTop({ animated: false });
-    }
+    listRef.current?.scrollToTop({ animated: false });
   }, [filterKey]);
 
   return (
     <FlashList
       ref={listRef}
-      keyboardShouldPersistTaps="handled"
+      drawDistance={isSettled ? OVERDRAW_DISTANCE : 0}
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
-      contentContainerStyle={styles.content}
+      {...SCROLL_VIEW_PROPS}
       {...listProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
-});

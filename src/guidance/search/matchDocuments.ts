@@ -5,6 +5,7 @@ import type { IndexedDocument, SearchIndex } from './searchIndex';
 
 /** Loose matches scoring below this share of the best score are dropped. */
 const MIN_RELATIVE_SCORE = 0.25;
+const MAX_LOOSE_MATCH_COUNT = 6;
 /** A lamp of another color is kept only if it matches this many times better. */
 const OTHER_COLOR_SCORE_RATIO = 1.5;
 
@@ -60,6 +61,10 @@ export function matchDocuments(
 ): ScoredDocument[] {
   // A single letter is the start of a word being typed, not a phrase.
   const phraseMatches = words.join('').length > 1 ? matchPhrase(index, documents, words) : [];
-  const matches = phraseMatches.length > 0 ? phraseMatches : matchWords(index, documents, words);
-  return filterByColor(matches, colors);
+  if (phraseMatches.length > 0) {
+    return filterByColor(phraseMatches, colors);
+  }
+  return filterByColor(matchWords(index, documents, words), colors)
+    .sort((a, b) => b.score - a.score)
+    .slice(0, MAX_LOOSE_MATCH_COUNT);
 }
