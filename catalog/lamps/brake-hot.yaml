@@ -37,8 +37,8 @@ states:
         en: Slow down now and stop at the first safe spot, away from dry grass.
         hi: अभी रफ़्तार घटाएँ और सूखी घास से दूर, पहली सुरक्षित जगह पर रुकें।
       steps:
-        - en: Turn on the hazard lights. Select P or first gear and apply the handbrake. Hot brakes may not hold on a slope, so stand beside the car and wedge a stone under a tyre.
-          hi: हैज़र्ड लाइट चालू करें। गाड़ी P या पहले गियर में डालें और हैंडब्रेक लगाएँ। हो सकता है गरम ब्रेक ढलान पर न पकड़ें, इसलिए गाड़ी के बगल में खड़े होकर टायर के नीचे पत्थर की ओट लगाएँ।
+        - en: Turn on the hazard lights. Select P if the car has it, and apply the handbrake. Hot brakes may not hold on a slope, so stand beside the car and wedge a stone under a tyre.
+          hi: हैज़र्ड लाइट चालू करें। गाड़ी में P हो तो P में डालें और हैंडब्रेक लगाएँ। हो सकता है गरम ब्रेक ढलान पर न पकड़ें, इसलिए गाड़ी के बगल में खड़े होकर टायर के नीचे पत्थर की ओट लगाएँ।
         - en: Get everyone out, away from traffic and not downhill of the car. If you see flames or growing smoke, move far away and call 112.
           hi: सबको उतारकर ट्रैफ़िक से दूर करें, और गाड़ी से नीचे ढलान की तरफ़ न खड़े हों। लपटें दिखें या धुआँ बढ़े तो बहुत दूर हटें और 112 पर फ़ोन करें।
         - en: Let the brakes cool by themselves, until the smell has gone and you feel no heat near the wheels.

@@ -17,8 +17,8 @@ states:
       en: you cannot keep up with traffic, the engine shakes, or there is thick smoke or a strong burning smell.
       hi: गाड़ी ट्रैफ़िक के साथ न चल पाए, इंजन काँपे, या गाढ़ा धुआँ या जलने की तेज़ गंध आए।
     meaning:
-      en: SCR is the system that sprays AdBlue (DEF) into the exhaust to clean it. It has a fault, or the AdBlue is poor. The car may cut its power, count down the kilometres and then refuse to start.
-      hi: SCR वह सिस्टम है जो धुआँ साफ़ करने के लिए साइलेंसर में AdBlue (DEF) छिड़कता है। उसमें खराबी है, या AdBlue घटिया है। गाड़ी पावर घटा सकती है, किलोमीटर की उलटी गिनती कर सकती है और हो सकता है उसके बाद स्टार्ट न हो।
+      en: SCR is the system that sprays AdBlue (DEF) into the exhaust to clean it. It has a fault, or the AdBlue is poor. The car may cut its power, count down the kilometres and then refuse to start. A puff with dots in it is the soot filter (DPF) lamp instead.
+      hi: SCR वह सिस्टम है जो धुआँ साफ़ करने के लिए साइलेंसर में AdBlue (DEF) छिड़कता है। उसमें खराबी है, या AdBlue घटिया है। गाड़ी पावर घटा सकती है, किलोमीटर की उलटी गिनती कर सकती है और हो सकता है उसके बाद स्टार्ट न हो। धुएँ के निशान में बिंदियाँ हों तो वह DPF फ़िल्टर की बत्ती है।
     steps:
       - en: Park safely with the engine running. Take a photo of the message and the kilometres left.
         hi: इंजन चालू रखकर सुरक्षित जगह रुकें। मैसेज और बचे हुए किलोमीटर की फ़ोटो लें।
