@@ -8,8 +8,32 @@ import { collapseWhitespace } from '../../src/utils/text';
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_FILE = path.join(PROJECT_DIRECTORY, 'assets/generated/licenses.json');
 
+/** Tools that Expo's CLI installs. None of their code is in a bundle. */
+const BUILD_TOOL_PREFIXES = [
+  'argparse',
+  'baseline-browser-mapping',
+  'caniuse-lite',
+  'chrome-launcher',
+  'chromium-edge-launcher',
+  'detect-libc',
+  'exponential-backoff',
+  'human-signals',
+  'lightningcss',
+  'marky',
+  'node-forge',
+  'sprintf-js',
+  'terser',
+  'typescript',
+  'xcode',
+];
+
+function isBuildTool(packageName: string): boolean {
+  return BUILD_TOOL_PREFIXES.some((prefix) => packageName.startsWith(prefix));
+}
+
 async function buildLicenses(): Promise<void> {
-  const licenses = await getProjectLicenses(path.join(PROJECT_DIRECTORY, 'package.json'));
+  const allLicenses = await getProjectLicenses(path.join(PROJECT_DIRECTORY, 'package.json'));
+  const licenses = allLicenses.filter(({ dependencies }) => !dependencies.every(isBuildTool));
   const texts = licenses.map(({ content }) =>
     content
       .split(/\n\s*\n/)

@@ -1,22 +1,22 @@
-import { z } from 'zod/v3';
+import { enums, integer, nullable, refine, string, type, type Struct } from 'superstruct';
 
 import type { Car, SavedCar } from '../types/car';
 import { FUEL_TYPES } from '../types/vehicle';
 import { findModel } from './catalog';
 import { readRecords, writeRecord } from './recordStorage';
 
-// `passthrough` keeps fields added by a later release when the car is written again.
-const carSchema: z.ZodType<Omit<Car, 'id'>> = z
-  .object({
-    nickname: z.string().nullable(),
-    brandId: z.string(),
-    modelId: z.string(),
-    fuelType: z.enum(FUEL_TYPES),
-    year: z.number().int().nullable(),
-    createdAt: z.string().datetime(),
-    lastUsedAt: z.string().datetime(),
-  })
-  .passthrough();
+const timestamp = refine(string(), 'timestamp', (text) => !Number.isNaN(Date.parse(text)));
+
+// `type` accepts unknown fields, so those added by a later release survive a rewrite.
+const carSchema: Struct<Omit<Car, 'id'>> = type({
+  nickname: nullable(string()),
+  brandId: string(),
+  modelId: string(),
+  fuelType: enums(FUEL_TYPES),
+  year: nullable(integer()),
+  createdAt: timestamp,
+  lastUsedAt: timestamp,
+});
 
 export interface StoredCars {
   cars: SavedCar[];

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomBytes } from 'expo-crypto';
+import { is as matchesSchema, type Struct } from 'superstruct';
 import { v4 as createUuid } from 'uuid';
-import type { ZodType } from 'zod/v3';
 
 import { applyTimeout } from '../utils/timeout';
 
@@ -28,10 +28,10 @@ async function listKeys(collection: Collection): Promise<string[]> {
   return keys.filter((key) => key.startsWith(getKey(collection, '')));
 }
 
-function parseRecord<T>(json: string | null, schema: ZodType<T>): T | null {
+function parseRecord<T>(json: string | null, schema: Struct<T>): T | null {
   try {
     const { version, data } = JSON.parse(json ?? '');
-    return version === FORMAT_VERSION ? schema.parse(data) : null;
+    return version === FORMAT_VERSION && matchesSchema(data, schema) ? data : null;
   } catch {
     return null;
   }
@@ -44,7 +44,7 @@ export function createRecordId(): string {
 /** Rejects when storage fails or does not answer within `READ_TIMEOUT_MS`. */
 export async function readRecords<T>(
   collection: Collection,
-  schema: ZodType<T>,
+  schema: Struct<T>,
 ): Promise<ReadResult<T>> {
   const pendingEntries = listKeys(collection).then((keys) =>
     keys.length > 0 ? AsyncStorage.multiGet(keys) : [],

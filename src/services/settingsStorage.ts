@@ -1,18 +1,22 @@
-import { z } from 'zod/v3';
+import { enums, nullable, string, type, type Struct } from 'superstruct';
 
 import { LANGUAGES } from '../types/language';
-import { DEFAULT_SETTINGS, TEXT_SIZES, THEME_NAMES, type Settings } from '../types/settings';
+import {
+  DEFAULT_SETTINGS,
+  RADII_KM,
+  TEXT_SIZES,
+  THEME_NAMES,
+  type Settings,
+} from '../types/settings';
 import { createRecordId, readRecords, writeRecord } from './recordStorage';
 
-const settingsSchema: z.ZodType<Settings> = z
-  .object({
-    textSize: z.enum(TEXT_SIZES),
-    radiusKm: z.union([z.literal(5), z.literal(10), z.literal(25)]),
-    lastCarId: z.string().nullable(),
-    language: z.enum(LANGUAGES).nullable(),
-    theme: z.enum(THEME_NAMES).nullable(),
-  })
-  .passthrough();
+const settingsSchema: Struct<Settings> = type({
+  textSize: enums(TEXT_SIZES),
+  radiusKm: enums(RADII_KM),
+  lastCarId: nullable(string()),
+  language: nullable(enums(LANGUAGES)),
+  theme: nullable(enums(THEME_NAMES)),
+});
 
 export interface SettingsStore {
   initialSettings: Settings;
