@@ -7,7 +7,7 @@ steps:
   - en: Steady or flashing, the lamp needs the same drive. Fill up if the diesel is low, then find an open road.
     hi: बत्ती लगातार जले या जले-बुझे, तरीका एक ही है। डीज़ल कम हो तो भरवाएँ, फिर खुली सड़क पर जाएँ।
   - en: Drive at 60 km/h, best in 3rd gear, with the engine above 2000 rpm. Stay within the speed limit and what traffic allows.
-    hi: 60 km/h पर चलाएँ, हो सके तो तीसरे गियर में, और इंजन 2000 rpm से ऊपर रखें। स्पीड लिमिट में रहें और ट्रैफ़िक के हिसाब से चलें।
+    hi: 60 km/h पर चलाएँ, हो सके तो 3 नंबर गियर में, और इंजन 2000 rpm से ऊपर रखें। स्पीड लिमिट में रहें और ट्रैफ़िक के हिसाब से चलें।
   - en: Keep going without switching off until the lamp goes out. This often takes about 20 minutes, and the exhaust gets very hot.
     hi: बत्ती बुझने तक इंजन बंद किए बिना चलते रहें। इसमें अक्सर करीब 20 मिनट लगते हैं, और साइलेंसर बहुत गरम हो जाता है।
   - en: Still lit or flashing well after that time, or no open road near you? Ask a workshop today for DPF regeneration, which burns off the soot.

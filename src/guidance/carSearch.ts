@@ -28,7 +28,11 @@ function getMatchRank(model: Model, brandKeys: string[], words: string[]): numbe
   const nonBrandWords = words.filter(
     (word) => word.length < 2 || !brandKeys.some((key) => key.includes(word)),
   );
-  const queryKeys = [words.join(''), nonBrandWords.join('')].filter(Boolean);
+  const fullKey = words.join('');
+  const brandPrefix = brandKeys.find((key) => fullKey.startsWith(key)) ?? '';
+  const queryKeys = [fullKey, fullKey.slice(brandPrefix.length), nonBrandWords.join('')].filter(
+    Boolean,
+  );
   const matchers = [
     (queryKey: string) => modelKeys.includes(queryKey),
     (queryKey: string) => modelKeys.some((key) => key.startsWith(queryKey)),

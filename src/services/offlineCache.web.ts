@@ -4,7 +4,11 @@ export function enableOfflineCache(): void {
     return;
   }
   window.addEventListener('load', () => {
-    // Registration is refused when site data is blocked; the app then works online only.
-    navigator.serviceWorker.register('/sw.js').catch(() => undefined);
+    // `update` fetches a new release. It rejects when offline, as `register` does when site data
+    // is blocked, and the running app needs neither.
+    navigator.serviceWorker
+      .register('/sw.js')
+      .then((registration) => registration.update())
+      .catch(() => undefined);
   });
 }

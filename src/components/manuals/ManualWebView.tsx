@@ -22,9 +22,9 @@ export function ManualWebView({ url, onLoadError }: Props): ReactNode {
     return isSameOrigin(requestUrl, url) && !(Platform.OS === 'android' && isPdfUrl(requestUrl));
   }
 
-  function shouldLoadRequest(request: { url: string; isTopFrame?: boolean }): boolean {
+  function shouldLoadRequest(request: { url: string; isTopFrame: boolean }): boolean {
     const isAllowed = canDisplay(request.url);
-    if (!isAllowed && request.isTopFrame !== false) {
+    if (!isAllowed && request.isTopFrame) {
       setNeedsBrowser(true);
     }
     return isAllowed;
