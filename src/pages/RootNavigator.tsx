@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { ToastHost } from '../components/ui/ToastHost';
 import { useDisplay } from '../contexts/DisplayContext';
@@ -17,6 +17,8 @@ export function RootNavigator(): ReactNode {
       <ToastHost>
         <Stack
           unstable_screenErrorBoundary={CrashPage}
+          // A keyboard left open by a search would cover the verdict.
+          screenListeners={{ blur: Keyboard.dismiss }}
           screenOptions={{
             headerShown: false,
             animation: isMotionReduced ? 'none' : 'default',

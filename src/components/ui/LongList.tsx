@@ -24,6 +24,7 @@ export function LongList<T>({
     <FlashList
       ref={listRef}
       drawDistance={isSettled ? OVERDRAW_DISTANCE : 0}
+      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       {...SCROLL_VIEW_PROPS}
       {...listProps}
