@@ -20,7 +20,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
-      roots: ['<rootDir>/catalog', '<rootDir>/places', '<rootDir>/scripts'],
+      roots: ['<rootDir>/catalog', '<rootDir>/places', '<rootDir>/scripts', '<rootDir>/test'],
+      testMatch: ['**/*.test.ts'],
     },
   ],
 };
