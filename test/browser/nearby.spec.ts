@@ -1,0 +1,15 @@
+import { expect, test } from '@playwright/test';
+
+for (const [text, expectedCity] of [
+  ['Bangalore', 'Bengaluru'],
+  ['bengaluru ', 'Bengaluru'],
+  ['560 001', 'Bengaluru'],
+  ['पुणे', 'Pune'],
+]) {
+  test(`"${text}" lists bundled places in ${expectedCity}`, async ({ page }) => {
+    await page.goto('/help?model=tata-nexon-ev&fuel=ev');
+    await page.getByLabel('City or PIN code').fill(text);
+    await page.keyboard.press('Enter');
+    await expect(page.getByTestId('place').first()).toContainText(expectedCity);
+  });
+}
