@@ -1,17 +1,17 @@
 # Words that say nothing about which lamp is meant. Each entry is a space-separated list.
 stopWords:
-  - light lights lite ligt ligth lihgt lamp lamps warning warnings warnig warining symbol symbols simbol sign signs icon logo telltale dashboard dash cluster
+  - light lights lite ligt ligth lihgt ligjt liht ligh lght lighy lightt lamp lamps warning warnings warnig warining symbol symbols simbol sign signs icon logo telltale dashboard dash cluster
   - the a an is are was were be been being am my our your it its this that there these of in on at to for from by with and or but as so if then than
   - i me we you what why how which does do did has have had will would should could mean means meaning please plz pls help
   - look looks looking like shape shaped type kind sort thing something some colour color coloured colored small little very too just also suddenly itself automatically
   - show shows showing shown says saying written come comes coming came appear appears appeared glow glows glowing lit see seen became become getting got feel feels
   - batti bati battee battiyan lait laait nishan nishaan chinh wala wali wale vala vali vale waala waali jaisa jaisi jaise jesa jesi jese tarah rang
   - aa raha rahi rahe rha rhi rhe hai hain h he hei tha thi ho hua hui hue hota hoti gaya gayi gai gaye gya gyi aata aati aaya aayi jata jati jaata jaati
-  - ka ki ke ko se mein mai main par pe aur ya ye yeh wo ek kya kyu kyun kyon matlab mera meri mere bhi hi toh kuch bahut bohot bahot kar karta karti
+  - ka ki ke ko se mein mai main par pe aur ya ye yeh wo ek kya kyu kyun kyon matlab bhai yaar sir ji batao bataye achanak mera meri mere bhi hi toh kuch bahut bohot bahot kar karta karti
   - dikh dikha dikhai dikhta dikhti bana bani likha likhi jal jali jalti jalta jalne
   - बत्ती बत्तियाँ लाइट लाईट निशान चिह्न चिन्ह सिंबल साइन वार्निंग चेतावनी डैशबोर्ड वाला वाली वाले जैसा जैसी जैसे तरह रंग आकार
   - आ रहा रही रहे है हैं था थी हो हुआ हुई हुए होता होती गया गई गए आता आती आया आई जाता जाती
-  - का की के को से में पर पे और या ये यह वो वह एक क्या क्यों मतलब मेरा मेरी मेरे भी ही तो कुछ बहुत कर करता करती
+  - का की के को से में पर पे और या ये यह वो वह एक क्या क्यों मतलब भाई बताओ बताइए अचानक मेरा मेरी मेरे भी ही तो कुछ बहुत कर करता करती
   - दिख दिखा दिखाई दिखता दिखती बना बनी लिखा लिखी जल जली जलती जलता
 
 # Words that are searched as one. The first word of each entry names the group.
@@ -42,6 +42,7 @@ synonyms:
   - gear gears giyar गियर गेयर
   - gearbox transmission गियरबॉक्स
   - clutch kluch cluch क्लच
+  - oxygen o2 lambda
   - coolant kulent कूलेंट कूलैंट
   - petrol पेट्रोल
   - diesel disel deisel dijal डीज़ल

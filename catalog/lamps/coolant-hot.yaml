@@ -78,6 +78,7 @@ keywords:
       engine overheating stop safely,
       stop check coolant,
       HOT,
+      H,
     ]
   symptoms:
     [

@@ -124,6 +124,7 @@ keywords:
       चैंबर फूट गया,
       इंजन सीज़,
       इंजन में खटखट,
+      दीये,
     ]
   romanHindi:
     [
@@ -148,4 +149,5 @@ keywords:
       chamber phoot gaya,
       engine seez,
       engine me khat khat,
+      diye,
     ]

@@ -141,6 +141,8 @@ keywords:
       steering not returning,
       no power steering,
       steering heavy when parking,
+      force to turn the wheel,
+      effort to turn,
     ]
   hindi:
     [

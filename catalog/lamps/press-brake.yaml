@@ -54,5 +54,5 @@ keywords:
       AMT not starting,
       brake pedal hard before start,
     ]
-  hindi: [ब्रेक दबाएँ, ब्रेक पेडल, गोले में जूता, जूता, पेडल पर पैर, गियर P में अटका]
+  hindi: [ब्रेक दबाएँ, ब्रेक पेडल, गोले में जूता, जूता, पेडल पर पैर, गियर P में अटका, ब्रेक दबाने]
   romanHindi: [brake dabao, break dabaye, joota, juta, gole me pair, pedal par pair, gear P me atka]

@@ -44,5 +44,5 @@ keywords:
       press clutch or brake,
     ]
   symptoms: [not starting without clutch, clutch pressed but not starting, mat under pedal]
-  hindi: [क्लच दबाएँ, क्लच, क्लच पेडल, जूता, पेडल पर पैर]
+  hindi: [क्लच दबाएँ, क्लच, क्लच पेडल, जूता, पेडल पर पैर, क्लच दबाने]
   romanHindi: [clutch dabao, kalach dabao, cluch, klach, joota, juta, pedal par pair]

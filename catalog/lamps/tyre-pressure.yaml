@@ -187,6 +187,7 @@ keywords:
       upside down omega,
       harp,
       pumpkin,
+      pot with line and dot inside,
     ]
   messages:
     [

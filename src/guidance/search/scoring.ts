@@ -5,12 +5,27 @@ import { searchTerm } from './searchTerm';
 
 /** Indexed by `prevalenceRank`. */
 const PREVALENCE_WEIGHTS = [1.25, 1.12, 1];
+const MIN_COMPOUND_PART_LENGTH = 4;
 /** A query is nonsense when no document matches this share of its terms. */
 const MIN_MATCHED_TERM_SHARE = 1 / 3;
 
 export interface ScoredDocument {
   document: IndexedDocument;
   score: number;
+}
+
+/** Returns the word's term, or two terms when it is two known words typed without a space. */
+function getTerms({ analyzer, knownTerms }: SearchIndex, word: string): string[] {
+  const candidates = [[word]];
+  for (
+    let split = MIN_COMPOUND_PART_LENGTH;
+    split <= word.length - MIN_COMPOUND_PART_LENGTH;
+    split += 1
+  ) {
+    candidates.push([word.slice(0, split), word.slice(split)]);
+  }
+  const termLists = candidates.map((parts) => parts.map(analyzer.getTerm));
+  return termLists.find((terms) => terms.every((term) => knownTerms.has(term))) ?? termLists[0];
 }
 
 /** Returns 0 to 1: how closely the document's best single phrase equals the query. */
@@ -34,7 +49,7 @@ export function scoreDocuments(
   documents: IndexedDocument[],
   words: string[],
 ): ScoredDocument[] {
-  const terms = [...new Set(words.map(index.analyzer.getTerm))];
+  const terms = [...new Set(words.flatMap((word) => getTerms(index, word)))];
   const resultsById = new Map<string, SearchResult[]>();
   terms.forEach((term, termIndex) => {
     for (const result of searchTerm(index, term, termIndex === terms.length - 1)) {

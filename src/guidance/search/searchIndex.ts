@@ -22,6 +22,7 @@ export interface SearchIndex {
   miniSearch: MiniSearch;
   /** Finds a synonym group's term from a prefix or misspelling of any of its words. */
   synonymSearch: MiniSearch;
+  knownTerms: Set<string>;
   documents: Map<string, IndexedDocument>;
   /** Indexes one more document. Returns false when none was left. */
   indexNextDocument(): boolean;
@@ -30,6 +31,7 @@ export interface SearchIndex {
 /** Returns an empty index that can be filled in small steps, without blocking the interface. */
 export function createSearchIndex(data: SearchData): SearchIndex {
   const analyzer = createAnalyzer(data);
+  const knownTerms = new Set<string>();
   const documents = new Map<string, IndexedDocument>();
   const miniSearch = new MiniSearch({
     fields: ['names', 'keywords'],
@@ -55,6 +57,7 @@ export function createSearchIndex(data: SearchData): SearchIndex {
     const phrases = [...names, ...keywords];
     const phraseTerms = phrases.map((phrase) => phrase.split(' ').map(analyzer.getTerm));
     documents.set(id, { ...document, text: phrases.join('|'), phraseTerms });
+    phraseTerms.flat().forEach((term) => knownTerms.add(term));
     miniSearch.add({
       id,
       names: [...new Set(phraseTerms.slice(0, names.length).flat())].join(' '),
@@ -63,5 +66,5 @@ export function createSearchIndex(data: SearchData): SearchIndex {
     return true;
   }
 
-  return { analyzer, miniSearch, synonymSearch, documents, indexNextDocument };
+  return { analyzer, miniSearch, synonymSearch, knownTerms, documents, indexNextDocument };
 }

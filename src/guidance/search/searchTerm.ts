@@ -1,9 +1,10 @@
-import type { SearchResult } from 'minisearch';
+import type { SearchOptions, SearchResult } from 'minisearch';
 
 import type { SearchIndex } from './searchIndex';
 
-const ONE_TYPO_LENGTH = 4;
+const ONE_TYPO_LENGTH = 3;
 const TWO_TYPO_LENGTH = 7;
+const MIN_PREFIX_LENGTH = 4;
 /** Equal to the weight that MiniSearch gives a fuzzy match. */
 const CORRECTED_TERM_WEIGHT = 0.45;
 
@@ -13,6 +14,16 @@ function getTranspositions(term: string): string[] {
     const index = offset + 1;
     return term.slice(0, index) + term[index + 1] + term[index] + term.slice(index + 2);
   });
+}
+
+function getLooseOptions(term: string, isBeingTyped: boolean): SearchOptions {
+  // Short words are one typo away from many others, so their first letters must be right.
+  const requiredStart = term.slice(0, Math.max(0, 5 - term.length));
+  return {
+    prefix: isBeingTyped || term.length >= MIN_PREFIX_LENGTH,
+    fuzzy: [ONE_TYPO_LENGTH, TWO_TYPO_LENGTH].filter((length) => term.length >= length).length,
+    boostDocument: (_, matchedTerm) => Number(matchedTerm.startsWith(requiredStart)),
+  };
 }
 
 /** Matches `term` exactly, and by prefix or with typos only when the index lacks it. */
@@ -25,12 +36,9 @@ export function searchTerm(
   if (exactResults.length > 0) {
     return exactResults;
   }
-  const looseOptions = {
-    prefix: isBeingTyped || term.length >= ONE_TYPO_LENGTH,
-    fuzzy: [ONE_TYPO_LENGTH, TWO_TYPO_LENGTH].filter((length) => term.length >= length).length,
-  };
+  const looseOptions = getLooseOptions(term, isBeingTyped);
   const synonymTerms = synonymSearch.search(term, looseOptions).map(({ id }) => id);
-  return miniSearch.search({
+  const results = miniSearch.search({
     queries: [
       { queries: [term], ...looseOptions },
       {
@@ -39,4 +47,10 @@ export function searchTerm(
       },
     ],
   });
+  // MiniSearch sums all matched spellings and multiplies by the number of matched query terms.
+  // They are alternatives for one word, so the mean is taken instead.
+  return results.map((result) => ({
+    ...result,
+    score: result.score / (result.terms.length * result.queryTerms.length),
+  }));
 }

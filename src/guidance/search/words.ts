@@ -12,7 +12,8 @@ const SYMBOL_REWRITES: Rewrite[] = [
   [/\b(with|and|aur|red|yellow|amber|orange|circle|triangle)\s+!/g, '$1 exclamation '],
   // "A" is a letter on the symbol only in these phrases; elsewhere it is the article.
   [/\b(?:letter|capital|alphabet)\s+([apih])\b/g, 'letter$1'],
-  [/(?:^|(?:red|green|yellow|amber|orange|white) )([aih])(?: light)?$/g, '$& letter$1'],
+  [/^([aih])(?= light$|$)/g, 'letter$1'],
+  [/\b(red|green|yellow|amber|orange|white) ([aih])\b/g, '$1 letter$2'],
   [
     /\b([aih])(?=\s+(?:in|inside|with|off|symbol|sign|likha|wal[aie])\b|\s+(?:लिखा|वाल))/g,
     'letter$1',
@@ -49,20 +50,21 @@ const DEVANAGARI_REWRITES: Rewrite[] = [
   [/[शष]/g, 'स'],
 ];
 
-/** Strips English inflections, then merges the Latin spellings of one sound. */
+/** Strips English and Hindi inflections, then merges the Latin spellings of one sound. */
 const STEM_REWRITES: Rewrite[] = [
   [/^(.{3,})ies$/, '$1y'],
   [/^(.{2,}[^s])s$/, '$1'],
   [/^(.{4,})(?:ing|ed)$/, '$1'],
-  [/^(.{4,})e$/, '$1'],
+  [/^(.{4,})[ae]$/, '$1'],
+  [/^(.{2,}?)(?:ाना|ाने|ाएं|ियों|ियां|ों|ें|या|[ाेिए])$/, '$1'],
   [/ck|q/g, 'k'],
   [/w/g, 'v'],
   [/z/g, 'j'],
   [/([^eo\d])\1/g, '$1'],
   [/y$/, 'i'],
 ];
-/** Shorter words are mostly abbreviations, such as ABS and EPS. */
-const MIN_STEMMED_LENGTH = 4;
+/** Short Latin words are not stemmed: most are abbreviations, such as ABS and EPS. */
+const ABBREVIATION_PATTERN = /^[a-z\d]{1,3}$/;
 
 const WORD_REWRITES = [
   ...LOCATION_REWRITES,
@@ -89,5 +91,5 @@ export function splitIntoWords(text: string): string[] {
 }
 
 export function stemWord(word: string): string {
-  return word.length < MIN_STEMMED_LENGTH ? word : applyRewrites(word, STEM_REWRITES);
+  return ABBREVIATION_PATTERN.test(word) ? word : applyRewrites(word, STEM_REWRITES);
 }
