@@ -1,1 +1,1 @@
-export { UnknownAddressPage as default } from '../src/pages/UnknownAddressPage';
+export { UnknownRoutePage as default } from '../src/pages/UnknownRoutePage';

@@ -1,4 +1,4 @@
 import { registerApp } from '../src/registerApp';
-import { createLocationStandIn, createPlaceSearchStandIn } from '../test/standIns';
+import { createLocationStub, createPlaceSearchStub } from '../test/stubs';
 
-registerApp({ placeSearch: createPlaceSearchStandIn(), location: createLocationStandIn() });
+registerApp({ placeSearch: createPlaceSearchStub(), location: createLocationStub() });

@@ -5,7 +5,7 @@ import { getDistanceKm } from '../src/utils/geo';
 import { findOrigin, type SearchOrigin } from './findOrigin';
 import type { PlaceRecord } from './placeRecord';
 
-function findNearbyPlaces(
+function listPlacesInRadius(
   places: PlaceRecord[],
   { coordinates, distanceOrigin }: SearchOrigin,
   radiusKm: number,
@@ -41,12 +41,12 @@ export function createBundledPlaceSearch(loadPlaces: () => PlaceRecord[]): Place
   return {
     async searchByCoords(lat, lon, radiusKm, brand) {
       const origin: SearchOrigin = { coordinates: { lat, lon }, distanceOrigin: 'position' };
-      return findNearbyPlaces(getPlaces(), origin, radiusKm, brand);
+      return listPlacesInRadius(getPlaces(), origin, radiusKm, brand);
     },
 
     async searchByText(cityOrPin, radiusKm, brand) {
       const origin = findOrigin(getPlaces(), cityOrPin);
-      return origin ? findNearbyPlaces(getPlaces(), origin, radiusKm, brand) : [];
+      return origin ? listPlacesInRadius(getPlaces(), origin, radiusKm, brand) : [];
     },
   };
 }

@@ -10,7 +10,7 @@ import {
   setOffline,
   typeText,
 } from '../test/renderApp';
-import { createLocationStandIn } from '../test/standIns';
+import { createLocationStub } from '../test/stubs';
 import { createStoredCars, createStoredSettings } from '../test/storedData';
 
 const NEXON = 'model=tata-nexon&fuel=petrol';
@@ -59,7 +59,7 @@ test('5. Offline guidance', async () => {
 });
 
 test('6. Permission denied', async () => {
-  const location = createLocationStandIn({ getPermission: async () => 'denied' });
+  const location = createLocationStub({ getPermission: async () => 'denied' });
   await renderApp(`/help?${NEXON}`, { location });
   expect(screen.getByLabelText('City or PIN code')).toBeOnTheScreen();
 });
@@ -67,7 +67,7 @@ test('6. Permission denied', async () => {
 test('7. Radius widening', async () => {
   await renderApp(`/help?${NEXON}`, { storage: createStoredSettings({ radiusKm: 5 }) });
   expect(screen.getByText(/Nothing within 5 km.*widened to 25 km/)).toBeOnTheScreen();
-  expect(screen.getAllByTestId('place')[0]).toHaveTextContent(/Stand-in workshop.*12\.0 km/);
+  expect(screen.getAllByTestId('place')[0]).toHaveTextContent(/Stub workshop.*12\.0 km/);
 });
 
 test('8. Missing manual', async () => {

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { AppProviders } from './AppProviders';
@@ -12,6 +13,8 @@ const routes = require.context('../app', true, /\.tsx$/);
 
 /** Starts the app with the given service implementations. */
 export function registerApp(services: Services): void {
+  // RootNavigator hides the splash screen once there is a screen to show.
+  preventAutoHideAsync();
   enableOfflineCache();
   registerRootComponent(function App(): ReactNode {
     return (

@@ -46,5 +46,6 @@ test('iOS allows no arbitrary http loads', () => {
 
 test('hasAndroidMapsKey follows ANDROID_MAPS_API_KEY', () => {
   const withKey = introspectConfig({ ANDROID_MAPS_API_KEY: 'test-key' });
-  expect([extra.hasAndroidMapsKey, withKey.extra.hasAndroidMapsKey]).toEqual([false, true]);
+  expect(extra.hasAndroidMapsKey).toBe(false);
+  expect(withKey.extra.hasAndroidMapsKey).toBe(true);
 });

@@ -3,7 +3,7 @@ import { useNetworkState } from 'expo-network';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppProviders } from '../src/AppProviders';
-import { createLocationStandIn, createPlaceSearchStandIn } from './standIns';
+import { createLocationStub, createPlaceSearchStub } from './stubs';
 
 /** Runs pending promises, and the timers that are due within `durationMs`. */
 export async function advanceTime(durationMs = 0) {
@@ -15,8 +15,8 @@ export async function renderApp(
   initialUrl = '/',
   {
     storage = {},
-    placeSearch = createPlaceSearchStandIn(),
-    location = createLocationStandIn(),
+    placeSearch = createPlaceSearchStub(),
+    location = createLocationStub(),
     routes = {},
   } = {},
 ) {

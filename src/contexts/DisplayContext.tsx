@@ -1,12 +1,12 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { useRequiredContext } from '../hooks/useRequiredContext';
+import { useSystemFontScale } from '../hooks/useSystemFontScale';
 import { useSystemLanguageCode } from '../hooks/useSystemLanguageCode';
 import { getStrings } from '../i18n/languages';
 import type { Strings } from '../i18n/locales/en';
-import { getBrowserFontScale } from '../theme/browserFontScale';
 import { STACKED_LAYOUT_TEXT_SCALE } from '../theme/metrics';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../theme/palette';
 import { createPaperTheme } from '../theme/paperTheme';
@@ -22,8 +22,6 @@ interface Display {
   palette: Palette;
   /** The text size setting multiplied by the system's font scale. */
   textScale: number;
-  /** The part of `textScale` that the platform applies to `fontSize` itself. */
-  nativeFontScale: number;
   isStackedLayout: boolean;
 }
 
@@ -33,13 +31,19 @@ export function DisplayProvider({ children }: { children: ReactNode }): ReactNod
   const { settings } = useSettings();
   const systemLanguageCode = useSystemLanguageCode();
   const systemTheme = useColorScheme();
-  const { fontScale: nativeFontScale } = useWindowDimensions();
-  const [browserFontScale] = useState(getBrowserFontScale);
+  const systemFontScale = useSystemFontScale();
+
+  useEffect(() => {
+    // Applies the theme to native UI, such as the keyboard and the share sheet.
+    if (Platform.OS !== 'web') {
+      Appearance.setColorScheme(settings.theme ?? 'unspecified');
+    }
+  }, [settings.theme]);
 
   const language = settings.language ?? (systemLanguageCode === 'hi' ? 'hi' : 'en');
   const palette = (settings.theme ?? systemTheme) === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
   const settingScale = settings.textSize === 'large' ? LARGE_TEXT_SCALE : 1;
-  const textScale = settingScale * browserFontScale * nativeFontScale;
+  const textScale = settingScale * systemFontScale;
 
   const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
   const display = useMemo<Display>(
@@ -48,10 +52,9 @@ export function DisplayProvider({ children }: { children: ReactNode }): ReactNod
       strings: getStrings(language),
       palette,
       textScale,
-      nativeFontScale,
       isStackedLayout: textScale > STACKED_LAYOUT_TEXT_SCALE,
     }),
-    [language, palette, textScale, nativeFontScale],
+    [language, palette, textScale],
   );
 
   return (

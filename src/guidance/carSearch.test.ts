@@ -24,6 +24,6 @@ test('every model is found by its brand and name', () => {
   expect(missingModels.map(({ id }) => id)).toEqual([]);
 });
 
-test('an unknown name finds nothing', () => {
-  expect(searchCars(catalog, null, 'zzzz')).toEqual([]);
+test.each(['zzzz', '???'])('"%s" finds nothing', (query) => {
+  expect(searchCars(catalog, null, query)).toEqual([]);
 });

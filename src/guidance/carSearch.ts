@@ -3,7 +3,7 @@ import { memoize } from '../utils/memoize';
 import { convertToLatinDigits } from '../utils/text';
 
 /** Splits into lower-case words without accents, Devanagari nuktas or punctuation. */
-function splitWords(text: string): string[] {
+function splitCarName(text: string): string[] {
   return convertToLatinDigits(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u093c]/g, '')
@@ -14,12 +14,14 @@ function splitWords(text: string): string[] {
 
 /** Returns the record's name and aliases without separators, so "wagonr" matches "Wagon R". */
 const getNameKeys = memoize(({ name, aliases }: Brand | Model): string[] =>
-  [name, ...aliases].map((text) => splitWords(text).join('')),
+  [name, ...aliases].map((text) => splitCarName(text).join('')),
 );
 
 function searchBrands(brands: Brand[], query: string): Brand[] {
-  const queryKey = splitWords(query).join('');
-  return brands.filter((brand) => getNameKeys(brand).some((key) => key.includes(queryKey)));
+  const queryKey = splitCarName(query).join('');
+  return brands.filter(
+    (brand) => queryKey !== '' && getNameKeys(brand).some((key) => key.includes(queryKey)),
+  );
 }
 
 /** Lower is better; null when the model does not match. */
@@ -46,7 +48,7 @@ function getMatchRank(model: Model, brandKeys: string[], words: string[]): numbe
 
 /** Returns the models matching `query`, best first. The query may also name the brand. */
 function searchModels(models: Model[], brands: Brand[], query: string): Model[] {
-  const words = splitWords(query);
+  const words = splitCarName(query);
   const keysByBrandId = new Map(brands.map((brand) => [brand.id, getNameKeys(brand)]));
   return models
     .flatMap((model) => {

@@ -35,7 +35,7 @@ export function getLampStates(icons: WarningIcon[], lampId: string): WarningIcon
     .sort((a, b) => (a.condition?.answerIndex ?? 0) - (b.condition?.answerIndex ?? 0));
 }
 
-/** Returns the everyday state of each lamp among `icons` that resembles `icon`. */
+/** Returns the default state of each lamp among `icons` that resembles `icon`. */
 export function getLookAlikes(icons: WarningIcon[], icon: WarningIcon): WarningIcon[] {
   return icons.filter(({ id }) => icon.lookAlikeLampIds.includes(id));
 }

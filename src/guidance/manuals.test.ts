@@ -2,6 +2,7 @@ import { findModel } from '../services/catalog';
 import { findManualLink, getManualPageUrl } from './manuals';
 
 test.each([
+  [2015, 'Sep 2020 to Jan 2024'],
   [2021, 'Sep 2020 to Jan 2024'],
   [2025, 'Jan 2024 onwards'],
   [null, 'Jan 2024 onwards'],

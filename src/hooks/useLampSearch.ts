@@ -19,15 +19,13 @@ const getSearchIndex = memoize(createSearchIndex);
 export function useLampSearch(guide: VehicleGuide, query: string): SearchMatch[] | null {
   useEffect(() => {
     function indexSlice(): void {
-      const deadline = Date.now() + INDEXING_SLICE_MS;
       const index = getSearchIndex(getSearchData());
-      while (index.indexNextDocument()) {
-        if (Date.now() >= deadline) {
-          cancelSlice = scheduleAfterFrame(indexSlice);
-          return;
-        }
+      const isComplete = index.indexDocumentsUntil(Date.now() + INDEXING_SLICE_MS);
+      if (isComplete) {
+        searchGuide(index, guide, WARM_UP_QUERY);
+      } else {
+        cancelSlice = scheduleAfterFrame(indexSlice);
       }
-      searchGuide(index, guide, WARM_UP_QUERY);
     }
     let cancelSlice = scheduleAfterFrame(indexSlice, INDEXING_DELAY_MS);
     return () => cancelSlice();

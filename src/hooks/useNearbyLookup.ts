@@ -2,14 +2,14 @@ import { useEffect, useState } from 'react';
 
 import { useServices, type Services } from '../contexts/ServicesContext';
 import { findNearbyPlaces, type NearbyQuery, type NearbyResult } from '../services/nearbyPlaces';
-import { readPosition, type LocationProblem } from '../services/location';
+import { readPosition, type LocationError } from '../services/location';
 import type { Coordinates } from '../types/place';
 
 type LookupRequest = { type: 'position'; canPrompt: boolean } | { type: 'text'; cityOrPin: string };
 
 export type LookupState =
   | { status: 'searching' }
-  | { status: 'no-position'; problem: LocationProblem }
+  | { status: 'no-position'; error: LocationError }
   | { status: 'failed' }
   | { status: 'found'; result: NearbyResult; position: Coordinates | null };
 
@@ -38,8 +38,8 @@ async function runLookup(
   if (signal.aborted) {
     return null;
   }
-  if ('problem' in reading) {
-    return { status: 'no-position', problem: reading.problem };
+  if ('error' in reading) {
+    return { status: 'no-position', error: reading.error };
   }
   const result = await findNearbyPlaces(placeSearch, { ...filters, origin: reading.position });
   return { status: 'found', result, position: reading.position };

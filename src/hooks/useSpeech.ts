@@ -44,6 +44,7 @@ export function useSpeech(text: string): Speech {
             // Lets iOS manage a separate audio session, which ducks other audio.
             useApplicationAudioSession: false,
             onDone: () => endSpeech(),
+            onStopped: () => endSpeech(),
             onError: () => endSpeech(strings.detail.speechFailed),
           });
         }

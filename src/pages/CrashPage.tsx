@@ -10,10 +10,10 @@ import { goHome } from '../services/navigation';
 
 /** The error boundary of every screen. */
 export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
-  const { common, problem } = useDisplay().strings;
+  const { common, errors } = useDisplay().strings;
   return (
     <ScreenFrame title={common.appName} footer={<EmergencyCallButton />}>
-      <EmptyState glyph="construct-outline" title={problem.crashTitle} body={problem.crashBody}>
+      <EmptyState glyph="construct-outline" title={errors.crashTitle} body={errors.crashBody}>
         <ActionButton label={common.retry} onPress={retry} />
         <ActionButton variant="outlined" label={common.goHome} onPress={goHome} />
       </EmptyState>

@@ -1,14 +1,13 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { VehicleGuard, type GuideProps } from '../components/cars/VehicleGuard';
 import { LampSymbol } from '../components/lamps/LampSymbol';
-import { createTile } from '../components/lamps/tile';
+import { createTile, openTile } from '../components/lamps/tile';
+import { EmergencyCallButton } from '../components/nearby/EmergencyCallButton';
 import { EmergencyScreen } from '../components/nearby/EmergencyScreen';
 import { ListRow } from '../components/ui/ListRow';
 import { useDisplay } from '../contexts/DisplayContext';
-import { getVehicleHref } from '../services/navigation';
 
 function Emergencies({ guide: { emergencies, vehicle } }: GuideProps): ReactNode {
   const { strings } = useDisplay();
@@ -22,7 +21,7 @@ function Emergencies({ guide: { emergencies, vehicle } }: GuideProps): ReactNode
             leading={<LampSymbol symbol={createTile(emergency)} size={64} />}
             title={emergency.name}
             subtitle={emergency.summary}
-            onPress={() => router.navigate(getVehicleHref(`/emergencies/${emergency.id}`, vehicle))}
+            onPress={() => openTile(createTile(emergency), vehicle)}
           />
         ))}
       </View>
@@ -31,5 +30,5 @@ function Emergencies({ guide: { emergencies, vehicle } }: GuideProps): ReactNode
 }
 
 export function EmergenciesPage(): ReactNode {
-  return <VehicleGuard screen={Emergencies} />;
+  return <VehicleGuard screen={Emergencies} fuelQuestionFooter={<EmergencyCallButton />} />;
 }

@@ -6,6 +6,7 @@ import { StepList } from '../components/lamps/StepList';
 import { UnknownLightScreen } from '../components/lamps/UnknownLightScreen';
 import { VerdictBanner } from '../components/lamps/VerdictBanner';
 import { NeverNotice } from '../components/lamps/VerdictSummary';
+import { EmergencyCallButton } from '../components/nearby/EmergencyCallButton';
 import { EmergencyScreen } from '../components/nearby/EmergencyScreen';
 import { useDisplay } from '../contexts/DisplayContext';
 import { useRouteParam } from '../hooks/useRouteParam';
@@ -32,5 +33,5 @@ function EmergencyDetail({ guide: { emergencies, vehicle } }: GuideProps): React
 }
 
 export function EmergencyDetailPage(): ReactNode {
-  return <VehicleGuard screen={EmergencyDetail} />;
+  return <VehicleGuard screen={EmergencyDetail} fuelQuestionFooter={<EmergencyCallButton />} />;
 }

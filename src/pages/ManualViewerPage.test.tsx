@@ -31,9 +31,13 @@ test('a PDF is left to the browser on Android only', async () => {
   expect(screen.queryAllByText('This manual opens in your browser')).toHaveLength(expectedCount);
 });
 
-test.each(['https://other.test/', 'intent://scan'])('navigation to %s is refused', async (url) => {
-  await renderApp(HTML_MANUAL_URL);
-  const { onShouldStartLoadWithRequest } = screen.getByTestId('manual-web-view').props;
-  const isAllowed = await act(async () => onShouldStartLoadWithRequest({ url, isTopFrame: true }));
-  expect(isAllowed).toBe(false);
-});
+test.each(['https://other.test/', 'intent://scan'])(
+  'a redirect to %s is left to the browser',
+  async (url) => {
+    await renderApp(HTML_MANUAL_URL);
+    const { onShouldStartLoadWithRequest } = screen.getByTestId('manual-web-view').props;
+    const isAllowed = await act(async () => onShouldStartLoadWithRequest({ url }));
+    expect(isAllowed).toBe(false);
+    expect(screen.getByText('This manual opens in your browser')).toBeOnTheScreen();
+  },
+);

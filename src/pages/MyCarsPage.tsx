@@ -22,7 +22,7 @@ function Welcome(): ReactNode {
       <AppText headingLevel={2} size="title" align="center">
         {home.emptyTitle}
       </AppText>
-      <AppText isQuiet align="center">
+      <AppText isSecondary align="center">
         {home.emptyBody}
       </AppText>
     </View>

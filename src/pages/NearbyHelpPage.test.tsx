@@ -9,16 +9,12 @@ import {
   setOffline,
   typeText,
 } from '../../test/renderApp';
-import {
-  createLocationStandIn,
-  createPlaceSearchStandIn,
-  FIXED_POSITION,
-} from '../../test/standIns';
+import { createLocationStub, createPlaceSearchStub, FIXED_POSITION } from '../../test/stubs';
 
 const HELP_URL = '/help?model=tata-nexon&fuel=petrol';
 
 describe('before permission is decided', () => {
-  const location = createLocationStandIn({
+  const location = createLocationStub({
     getPermission: async () => 'undetermined',
     requestPermission: jest.fn(async () => 'granted'),
   });
@@ -52,7 +48,7 @@ test.each([
   ['switched off', () => Promise.reject(new Error('Location services are disabled'))],
   ['taking too long', () => new Promise(() => {})],
 ])('location %s leads to the city field', async (reason, getPosition) => {
-  await renderApp(HELP_URL, { location: createLocationStandIn({ getPosition }) });
+  await renderApp(HELP_URL, { location: createLocationStub({ getPosition }) });
   await advanceTime(12_000);
   expect(screen.getByText(reason, { exact: false })).toBeOnTheScreen();
   expect(screen.getByLabelText('City or PIN code')).toBeOnTheScreen();
@@ -62,14 +58,14 @@ test.each([
   [new Error('Source unavailable'), 'Nearby search needs internet'],
   [[], 'No service points found nearby'],
 ])('the response %p shows "%s" with the helpline', async (response, message) => {
-  await renderApp(HELP_URL, { placeSearch: createPlaceSearchStandIn(response) });
+  await renderApp(HELP_URL, { placeSearch: createPlaceSearchStub(response) });
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.getByRole('link', { name: /1800 209 8282/ })).toBeOnTheScreen();
 });
 
 test('the position is read once, although the radius widens', async () => {
   const getPosition = jest.fn(async () => FIXED_POSITION);
-  await renderApp(HELP_URL, { location: createLocationStandIn({ getPosition }) });
+  await renderApp(HELP_URL, { location: createLocationStub({ getPosition }) });
   expect(getPosition).toHaveBeenCalledTimes(1);
 });
 
@@ -81,7 +77,7 @@ test('a lookup stores nothing', async () => {
 test('going back during a lookup cancels the search', async () => {
   const getPosition = () => new Promise((resolve) => setTimeout(resolve, 5000, FIXED_POSITION));
   const placeSearch = { searchByCoords: jest.fn() };
-  await renderApp(HELP_URL, { location: createLocationStandIn({ getPosition }), placeSearch });
+  await renderApp(HELP_URL, { location: createLocationStub({ getPosition }), placeSearch });
   await pressButton('Back');
   await advanceTime(5000);
   expect(placeSearch.searchByCoords).not.toHaveBeenCalled();

@@ -17,7 +17,7 @@ import { getBrand } from '../services/catalog';
 
 /** Needs no valid vehicle: the national numbers and garages serve any car. */
 export function NearbyHelpPage(): ReactNode {
-  const { common, nearby, problem } = useDisplay().strings;
+  const { common, nearby, errors } = useDisplay().strings;
   const { radiusKm } = useSettings().settings;
   const { model, fuelType, isModelUnknown } = useRouteVehicle();
   const brand = model && getBrand(model);
@@ -28,7 +28,7 @@ export function NearbyHelpPage(): ReactNode {
   return (
     <ScreenFrame title={nearby.title} subtitle={model ? formatModelName(model) : undefined}>
       <HelplineList brand={brand} />
-      {isModelUnknown && <Notice glyph="help-circle-outline">{problem.modelTitle}</Notice>}
+      {isModelUnknown && <Notice glyph="help-circle-outline">{errors.modelTitle}</Notice>}
       {brand?.serviceLocatorUrl && (
         <ActionButton
           variant="text"

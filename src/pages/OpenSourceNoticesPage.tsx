@@ -29,7 +29,7 @@ export function OpenSourceNoticesPage(): ReactNode {
               onPress={() => setOpenIndex(index === openIndex ? null : index)}
             />
             {index === openIndex && (
-              <AppText size="small" isQuiet style={{ paddingVertical: SPACE.md }}>
+              <AppText size="small" isSecondary style={{ paddingVertical: SPACE.md }}>
                 {[packageNames.join(', '), ...paragraphIndexes.map((i) => paragraphs[i])].join(
                   '\n\n',
                 )}

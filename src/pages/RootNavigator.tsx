@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { ToastHost } from '../components/ui/ToastHost';
@@ -11,6 +12,10 @@ import { CrashPage } from './CrashPage';
 export function RootNavigator(): ReactNode {
   const { palette } = useDisplay();
   const isMotionReduced = useReducedMotion();
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
   return (
     <View role="main" style={{ flex: 1, backgroundColor: palette.page }}>
       <StatusBar style={palette.isDark ? 'light' : 'dark'} />

@@ -5,7 +5,7 @@ import { VehicleGuard, type GuideProps } from '../components/cars/VehicleGuard';
 import { LampGrid } from '../components/lamps/LampGrid';
 import { LampSearchField } from '../components/lamps/LampSearchField';
 import { NoLampResults } from '../components/lamps/NoLampResults';
-import type { Tile } from '../components/lamps/tile';
+import { createTile, isEmergencyTile, openTile, type Tile } from '../components/lamps/tile';
 import { ActionButton } from '../components/ui/ActionButton';
 import { Notice } from '../components/ui/Notice';
 import { ScreenFrame } from '../components/ui/ScreenFrame';
@@ -18,16 +18,20 @@ function SeveralLights({ guide }: GuideProps): ReactNode {
   const [query, setQuery] = useState('');
   const [litIconIds, setLitIconIds] = useState<string[]>([]);
   const matches = useLampSearch(guide, query);
-  const icons = useMemo(
-    () => matches?.filter((match) => 'severity' in match) ?? guide.icons,
-    [matches, guide],
-  );
+  const tiles = useMemo(() => (matches ?? guide.icons).map(createTile), [matches, guide]);
 
-  const toggleTile = useCallback((tile: Tile) => {
-    setLitIconIds((ids) =>
-      ids.includes(tile.id) ? ids.filter((id) => id !== tile.id) : [...ids, tile.id],
-    );
-  }, []);
+  const handleTilePress = useCallback(
+    (tile: Tile) => {
+      if (isEmergencyTile(tile)) {
+        openTile(tile, guide.vehicle);
+        return;
+      }
+      setLitIconIds((ids) =>
+        ids.includes(tile.id) ? ids.filter((id) => id !== tile.id) : [...ids, tile.id],
+      );
+    },
+    [guide],
+  );
 
   function openAnswer(): void {
     const params = { icons: litIconIds.join(',') };
@@ -47,11 +51,11 @@ function SeveralLights({ guide }: GuideProps): ReactNode {
     >
       <LampSearchField testID="several-search" query={query} onChange={setQuery} />
       <LampGrid
-        tiles={icons}
+        tiles={tiles}
         isRanked={matches !== null}
         filterKey={query}
         checkedIds={litIconIds}
-        onTilePress={toggleTile}
+        onTilePress={handleTilePress}
         header={<Notice>{several.selfTest}</Notice>}
         emptyState={<NoLampResults onShowAll={() => setQuery('')} />}
       />

@@ -38,7 +38,8 @@ test('screen reader focus moves to the verdict', async () => {
   await renderApp(OIL_URL);
   await advanceTime(500);
   const [target, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
-  expect([target.props.testID, eventType]).toEqual(['verdict', 'focus']);
+  expect(eventType).toBe('focus');
+  expect(target.props.testID).toBe('verdict');
 });
 
 test('an Info lamp offers no nearby help', async () => {

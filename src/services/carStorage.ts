@@ -20,7 +20,7 @@ const carSchema: Struct<Omit<Car, 'id'>> = type({
 
 export interface StoredCars {
   cars: SavedCar[];
-  /** Records left untouched because they are damaged, newer, or name an unknown model. */
+  /** Records left untouched because they are corrupt, newer, or name an unknown model. */
   unreadableCount: number;
   hasReadFailed: boolean;
 }

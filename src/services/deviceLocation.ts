@@ -17,7 +17,8 @@ export const deviceLocation: LocationSource = {
   async getPosition() {
     // On the web, expo-location defaults `maximumAge` to Infinity, which allows a stale position.
     // High accuracy selects GPS, the only source that works with no network signal.
-    const options = { accuracy: Accuracy.High, maximumAge: 0 };
+    // Android's settings dialog is suppressed because it would run inside the caller's timeout.
+    const options = { accuracy: Accuracy.High, maximumAge: 0, mayShowUserSettingsDialog: false };
     const { coords } = await getCurrentPositionAsync(options);
     return { lat: coords.latitude, lon: coords.longitude };
   },

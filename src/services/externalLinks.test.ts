@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { createPlace } from '../../test/standIns';
+import { createPlace } from '../../test/stubs';
 import { getCallUrl, getDirectionsUrl } from './externalLinks';
 
 test('a call link keeps only dialable characters', () => {

@@ -13,20 +13,20 @@ export interface LocationSource {
   getPosition(): Promise<Coordinates>;
 }
 
-export type LocationProblem = 'undetermined' | 'denied' | 'unavailable' | 'timeout';
+export type LocationError = 'undetermined' | 'denied' | 'unavailable' | 'timeout';
 
 /** Reads one position from `source`. It asks for permission only when `canPrompt` is true. */
 export async function readPosition(
   source: LocationSource,
   canPrompt: boolean,
-): Promise<{ position: Coordinates } | { problem: LocationProblem }> {
+): Promise<{ position: Coordinates } | { error: LocationError }> {
   try {
     const permission = await (canPrompt ? source.requestPermission() : source.getPermission());
     if (permission !== 'granted') {
-      return { problem: permission };
+      return { error: permission };
     }
     return { position: await applyTimeout(source.getPosition(), POSITION_TIMEOUT_MS) };
   } catch (error) {
-    return { problem: error instanceof TimeoutError ? 'timeout' : 'unavailable' };
+    return { error: error instanceof TimeoutError ? 'timeout' : 'unavailable' };
   }
 }

@@ -10,7 +10,7 @@ function createHref(pathname: string, params: Params): Href {
   return { pathname, params: Object.fromEntries(entries) };
 }
 
-/** Returns the address `pathname` with the parameters that `useRouteVehicle` parses. */
+/** Returns the href of `pathname` with the parameters that `useRouteVehicle` parses. */
 export function getVehicleHref(
   pathname: string,
   { model, fuelType, year }: Partial<Vehicle>,

@@ -1,12 +1,10 @@
-import { createPlace, createPlaceSearchStandIn, FIXED_POSITION } from '../../test/standIns';
+import { createPlace, createPlaceSearchStub, FIXED_POSITION } from '../../test/stubs';
 import { findNearbyPlaces, isValidCityOrPin } from './nearbyPlaces';
 
 const query = { origin: FIXED_POSITION, radiusKm: 5, brand: null, fuelType: 'petrol' };
 
 async function findDistances(distances) {
-  const source = createPlaceSearchStandIn(
-    distances.map((distanceKm) => createPlace({ distanceKm })),
-  );
+  const source = createPlaceSearchStub(distances.map((distanceKm) => createPlace({ distanceKm })));
   const { places } = await findNearbyPlaces(source, query);
   return places.map(({ distanceKm }) => distanceKm);
 }
@@ -31,7 +29,7 @@ test.each([
   ['ev', 1],
   ['petrol', 0],
 ])('a %s car gets %i of one charger', async (fuelType, expectedCount) => {
-  const source = createPlaceSearchStandIn([createPlace({ kind: 'charger' })]);
+  const source = createPlaceSearchStub([createPlace({ kind: 'charger' })]);
   const { places } = await findNearbyPlaces(source, { ...query, fuelType });
   expect(places).toHaveLength(expectedCount);
 });

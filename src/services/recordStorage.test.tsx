@@ -47,8 +47,8 @@ describe('format 1', () => {
 });
 
 describe.each([
-  ['damaged JSON', '{"version":1,"da'],
-  ['a damaged field', '{"version":1,"data":{"nickname":7}}'],
+  ['corrupt JSON', '{"version":1,"da'],
+  ['an invalid field', '{"version":1,"data":{"nickname":7}}'],
   ['a newer format', '{"version":2,"data":{}}'],
   ['an unknown model', createStoredCars({ modelId: 'tata-unreleased' })['batti.car.car-0']],
 ])('a record with %s', (_, json) => {
@@ -96,7 +96,7 @@ describe('after a failed read', () => {
   });
 });
 
-test('a verdict opens when storage never answers', async () => {
+test('a verdict opens when storage times out', async () => {
   AsyncStorage.getAllKeys.mockReturnValueOnce(new Promise(() => {}));
   await renderApp('/lights/abs?fuel=petrol');
   await advanceTime(3000);

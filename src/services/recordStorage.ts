@@ -15,7 +15,7 @@ type Collection = 'car' | 'settings';
 
 export interface ReadResult<T> {
   records: { id: string; data: T }[];
-  /** Records that are damaged or in another format version. */
+  /** Records that are corrupt or in another format version. */
   unreadableCount: number;
 }
 
@@ -41,7 +41,7 @@ export function createRecordId(): string {
   return createUuid({ random: getRandomBytes(16) });
 }
 
-/** Rejects when storage fails or does not answer within `READ_TIMEOUT_MS`. */
+/** Rejects when storage fails or exceeds `READ_TIMEOUT_MS`. */
 export async function readRecords<T>(
   collection: Collection,
   schema: Struct<T>,

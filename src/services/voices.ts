@@ -1,10 +1,12 @@
 import { getAvailableVoicesAsync, type Voice } from 'expo-speech';
+import { Platform } from 'react-native';
 
 import type { Language } from '../types/language';
 import { applyTimeout } from '../utils/timeout';
 
-// `getAvailableVoicesAsync` never settles on a device that has no speech engine.
-const VOICE_LIST_TIMEOUT_MS = 2500;
+// `getAvailableVoicesAsync` never settles in a browser with no voices. On a phone it waits for the
+// speech engine, which can be slow to start.
+const VOICE_LIST_TIMEOUT_MS = Platform.OS === 'web' ? 2000 : 15_000;
 
 /** Network voices need a signal and send the text to a server. */
 function isOnDevice(voice: Voice): boolean {

@@ -1,6 +1,6 @@
-export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 } as const;
 
-export const RADIUS = { sm: 4, md: 8, lg: 12, xl: 16, round: 999 } as const;
+export const RADIUS = { md: 8, lg: 12, xl: 16, round: 999 } as const;
 
 export const FONT_SIZES = {
   caption: 12,
@@ -8,7 +8,6 @@ export const FONT_SIZES = {
   body: 16,
   heading: 18,
   title: 22,
-  display: 26,
 } as const;
 
 export const MIN_TOUCH_SIZE = 48;

@@ -9,7 +9,7 @@ export interface Palette {
   /** Boundary of a control; at least 3:1 against `page`. */
   outline: string;
   text: string;
-  quietText: string;
+  secondaryText: string;
   primary: string;
   onPrimary: string;
   danger: string;
@@ -23,7 +23,7 @@ export const LIGHT_PALETTE: Palette = {
   divider: '#e5e7eb',
   outline: '#868b9b',
   text: '#1a1b2e',
-  quietText: '#4b5563',
+  secondaryText: '#4b5563',
   primary: '#4f46e5',
   onPrimary: '#ffffff',
   danger: '#b91c1c',
@@ -37,7 +37,7 @@ export const DARK_PALETTE: Palette = {
   divider: '#1e2038',
   outline: '#646b8a',
   text: '#e2e8f0',
-  quietText: '#94a3b8',
+  secondaryText: '#94a3b8',
   primary: '#818cf8',
   onPrimary: '#0a0b14',
   danger: '#f87171',

@@ -15,7 +15,7 @@ export function createPaperTheme(palette: Palette): typeof DefaultTheme {
       surface: palette.surface,
       surfaceVariant: palette.field,
       onSurface: palette.text,
-      onSurfaceVariant: palette.quietText,
+      onSurfaceVariant: palette.secondaryText,
       outline: palette.outline,
       error: palette.danger,
     },

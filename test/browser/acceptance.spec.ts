@@ -62,10 +62,10 @@ test('6. Permission denied', async ({ page, context }) => {
 });
 
 test('7. Radius widening', async ({ page }) => {
-  const standInOrigin = await serveDirectory('dev/dist');
-  await page.goto(`${standInOrigin}/settings`);
+  const stubAppOrigin = await serveDirectory('dev/dist');
+  await page.goto(`${stubAppOrigin}/settings`);
   await page.getByRole('radio', { name: '5 km', exact: true }).click();
-  await page.goto(`${standInOrigin}/help?${NEXON}`);
+  await page.goto(`${stubAppOrigin}/help?${NEXON}`);
   await expect(page.getByText(/Nothing within 5 km.*widened to 25 km/)).toBeVisible();
   await expect(page.getByTestId('place')).toHaveText([/workshop.*12\.0 km/, /garage.*12\.0 km/]);
 });

@@ -18,7 +18,7 @@ test('search text is limited to 200 characters', async ({ page }) => {
   await expect(page.getByTestId('search')).toHaveValue('x'.repeat(200));
 });
 
-async function tickLights(page, names) {
+async function selectLights(page, names) {
   await getButton(page, 'Several lights').click();
   for (const name of names) {
     await page.getByTestId('several-search').fill(name);
@@ -28,7 +28,7 @@ async function tickLights(page, names) {
 }
 
 test('a known pair of lights raises the verdict', async ({ page }) => {
-  await tickLights(page, ['ABS fault', 'Handbrake on']);
+  await selectLights(page, ['ABS fault', 'Handbrake on']);
   await expect(page.getByTestId('verdict')).toContainText('Stop safely now');
 });
 

@@ -8,7 +8,7 @@ import { openScreen, SCREENS } from './screens';
 
 const WHOLE_ELEMENT = { ratio: 0.99 };
 
-/** Returns one address for each distinct text of each state, overrides included. */
+/** Returns one URL for each distinct text of each state, overrides included. */
 function listDistinctWarnings() {
   const entries = createAllGuides().flatMap((guide) =>
     guide.icons.map((icon) => {

@@ -35,7 +35,7 @@ test('a double tap on a tile opens one detail', async ({ page }) => {
   await expect(page.getByTestId('verdict')).toHaveCount(1);
 });
 
-test("answering a lamp's question updates the address", async ({ page }) => {
+test("answering a lamp's question updates the URL", async ({ page }) => {
   await page.goto(`/lights/check-engine?${NEXON}`);
   await page.getByRole('radio', { name: 'Flashing' }).click();
   await expect(page).toHaveURL(`/lights/check-engine-flashing?${NEXON}`);

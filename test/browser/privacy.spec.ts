@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { createPlace } from '../stubs';
 import { BENGALURU, getButton, pickModel, readStorage } from './helpers';
 
 test.use({ permissions: ['geolocation'], geolocation: BENGALURU, serviceWorkers: 'allow' });
@@ -35,7 +36,7 @@ test('no request goes to another host', async ({ page, context, baseURL }) => {
   expect([...origins]).toEqual([baseURL]);
 });
 
-test('the position reaches no storage, log, address or link', async ({ page, context }) => {
+test('the position reaches no storage, log, URL or link', async ({ page, context }) => {
   const records = [];
   page.on('console', (message) => records.push(message.text()));
   context.on('request', (request) => records.push(request.url()));
@@ -53,9 +54,10 @@ test('the position reaches no storage, log, address or link', async ({ page, con
   expect(JSON.stringify(records)).not.toMatch(/12\.9712|77\.5943/);
 });
 
-test('the production bundle holds no stand-in', async ({ page, request }) => {
+test('the production bundle holds no stub', async ({ page, request }) => {
   await page.goto('/');
   const response = await request.get(await page.locator('script[src]').getAttribute('src'));
   const bundle = await response.text();
-  expect([bundle.includes('Stop safely now'), bundle.includes('Stand-in')]).toEqual([true, false]);
+  expect(bundle.includes('Stop safely now')).toBe(true);
+  expect(bundle.includes(createPlace().name)).toBe(false);
 });

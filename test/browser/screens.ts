@@ -12,30 +12,38 @@ function clickButton(getName) {
   return (page, strings) => page.getByRole('button', { name: getName(strings) }).click();
 }
 
-/** Every screen and dialog. `act` leads from `url` to a state that has no address. */
+/** Every screen and dialog. `prepareScreen` leads from `url` to a state that has no URL. */
 export const SCREENS = [
   { name: 'empty Home', url: '/', cars: {} },
   { name: 'Home', url: '/' },
   { name: 'brand list', url: '/cars/new' },
-  { name: 'model list', url: '/browse', act: (page) => page.getByTestId('brand-hyundai').click() },
+  {
+    name: 'model list',
+    url: '/browse',
+    prepareScreen: (page) => page.getByTestId('brand-hyundai').click(),
+  },
   { name: 'Edit Car', url: '/cars/car-0' },
-  { name: 'delete dialog', url: '/cars/car-0', act: clickButton(({ carForm }) => carForm.delete) },
+  {
+    name: 'delete dialog',
+    url: '/cars/car-0',
+    prepareScreen: clickButton(({ carForm }) => carForm.delete),
+  },
   { name: 'fuel question', url: '/lights?fuel=steam' },
   { name: 'Icon Grid', url: '/lights?model=hyundai-creta&fuel=diesel' },
   {
     name: 'search results',
     url: `/lights?${NEXON}`,
-    act: (page) => page.getByTestId('search').fill('smoke'),
+    prepareScreen: (page) => page.getByTestId('search').fill('smoke'),
   },
   {
     name: 'no results',
     url: `/lights?${NEXON}`,
-    act: (page) => page.getByTestId('search').fill('asdfgh'),
+    prepareScreen: (page) => page.getByTestId('search').fill('asdfgh'),
   },
   {
     name: 'car switcher',
     url: `/lights?${NEXON}&car=car-0`,
-    act: clickButton(({ grid }) => grid.switchCar),
+    prepareScreen: clickButton(({ grid }) => grid.switchCar),
   },
   { name: 'Stop', url: '/lights/brake-system?model=maruti-suzuki-grand-vitara&fuel=petrol' },
   { name: 'Caution', url: '/lights/def-low-empty?model=volkswagen-vento&fuel=diesel' },
@@ -43,12 +51,12 @@ export const SCREENS = [
   {
     name: 'call dialog',
     url: '/lights/abs?model=jeep-compass&fuel=diesel',
-    act: clickButton(({ call }) => call.callForHelp),
+    prepareScreen: clickButton(({ call }) => call.callForHelp),
   },
   {
     name: 'Several lights',
     url: `/several-lights?${NEXON}`,
-    act: (page) => page.getByTestId('tile-oil-pressure').click(),
+    prepareScreen: (page) => page.getByTestId('tile-oil-pressure').click(),
   },
   { name: 'combined answer', url: `/several-lights/answer?${NEXON}&icons=abs,airbag,door-open` },
   { name: 'emergency list', url: `/emergencies?${NEXON}` },
@@ -56,7 +64,7 @@ export const SCREENS = [
   {
     name: 'Nearby Help',
     url: '/help?model=tata-nexon-ev&fuel=ev',
-    act: clickButton(({ nearby }) => nearby.typeInstead),
+    prepareScreen: clickButton(({ nearby }) => nearby.typeInstead),
   },
   { name: 'Manuals', url: '/manuals' },
   { name: 'Manual Viewer', url: '/manuals/view?model=hyundai-creta' },
@@ -67,9 +75,14 @@ export const SCREENS = [
   { name: 'not found', url: '/no/such/page' },
 ];
 
-export async function openScreen(page, { url, act, cars = SAVED_CARS }, settings, strings) {
+export async function openScreen(
+  page,
+  { url, prepareScreen, cars = SAVED_CARS },
+  settings,
+  strings,
+) {
   await openWithStorage(page, url, { ...cars, ...createStoredSettings(settings) });
   await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-  await act?.(page, strings);
+  await prepareScreen?.(page, strings);
   await page.waitForLoadState('networkidle');
 }

@@ -43,7 +43,7 @@ export function CarCard({ car }: { car: SavedCar }): ReactNode {
           <AppText size="heading" isBold>
             {title}
           </AppText>
-          <AppText size="small" isQuiet>
+          <AppText size="small" isSecondary>
             {formatCarSubtitle(car, strings)}
           </AppText>
           <View style={styles.callToAction}>

@@ -38,7 +38,7 @@ export function CarFormFields({ form, model, onChangeModel }: Props): ReactNode 
           onSelect={(fuelType) => updateDraft({ fuelType })}
         />
         {model.equipment.length > 0 && (
-          <AppText size="small" isQuiet>
+          <AppText size="small" isSecondary>
             {picker.fuelHint}
           </AppText>
         )}

@@ -10,14 +10,14 @@ import { Notice } from '../ui/Notice';
 import { ScreenFrame } from '../ui/ScreenFrame';
 
 /** Asks for the fuel type and sets it as the current route's `fuel` parameter. */
-export function FuelQuestionScreen(): ReactNode {
-  const { fuel, grid, picker, problem } = useDisplay().strings;
+export function FuelQuestionScreen({ footer }: { footer: ReactNode }): ReactNode {
+  const { fuel, grid, picker, errors } = useDisplay().strings;
   const { model, possibleFuelTypes, isFuelUnknown } = useRouteVehicle();
   return (
-    <ScreenFrame title={model ? formatModelName(model) : grid.anyCar}>
+    <ScreenFrame title={model ? formatModelName(model) : grid.anyCar} footer={footer}>
       {isFuelUnknown && (
         <Notice isAlert isDanger glyph="alert-circle">
-          {problem.fuelUnknown}
+          {errors.fuelUnknown}
         </Notice>
       )}
       <EmptyState glyph="car-outline" title={picker.fuelQuestion} body={picker.fuelHint}>

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { SaveError } from '../../contexts/CarsContext';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { MAX_CAR_COUNT } from '../../services/carRules';
-import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 export function SaveErrorNotice({ error }: { error: SaveError }): ReactNode {
@@ -15,11 +14,8 @@ export function SaveErrorNotice({ error }: { error: SaveError }): ReactNode {
     'write-failed': carForm.saveFailed,
   };
   return (
-    <Notice isAlert isDanger glyph="alert-circle">
-      <AppText size="small" isBold>
-        {messages[error]}
-      </AppText>
-      {error === 'duplicate' && `\n${carForm.duplicateHint}`}
+    <Notice isAlert isDanger glyph="alert-circle" lead={messages[error]}>
+      {error === 'duplicate' ? `\n${carForm.duplicateHint}` : undefined}
     </Notice>
   );
 }

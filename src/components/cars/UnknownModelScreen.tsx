@@ -5,11 +5,11 @@ import { useDisplay } from '../../contexts/DisplayContext';
 import { BrokenLinkScreen } from '../ui/BrokenLinkScreen';
 
 export function UnknownModelScreen(): ReactNode {
-  const { problem, picker } = useDisplay().strings;
+  const { errors, picker } = useDisplay().strings;
   return (
     <BrokenLinkScreen
-      title={problem.modelTitle}
-      body={problem.modelBody}
+      title={errors.modelTitle}
+      body={errors.modelBody}
       action={{ label: picker.browseTitle, onPress: () => router.replace('/browse') }}
     />
   );

@@ -11,8 +11,13 @@ export interface GuideProps {
   guide: VehicleGuide;
 }
 
+interface Props {
+  screen: ComponentType<GuideProps>;
+  fuelQuestionFooter?: ReactNode;
+}
+
 /** Renders `screen` with the guide for the route's vehicle, once the route names a valid one. */
-export function VehicleGuard({ screen: Screen }: { screen: ComponentType<GuideProps> }): ReactNode {
+export function VehicleGuard({ screen: Screen, fuelQuestionFooter }: Props): ReactNode {
   const { language } = useDisplay();
   const { model, fuelType, year, isModelUnknown } = useRouteVehicle();
   const guide = useMemo(
@@ -25,5 +30,5 @@ export function VehicleGuard({ screen: Screen }: { screen: ComponentType<GuidePr
   if (isModelUnknown) {
     return <UnknownModelScreen />;
   }
-  return guide ? <Screen guide={guide} /> : <FuelQuestionScreen />;
+  return guide ? <Screen guide={guide} /> : <FuelQuestionScreen footer={fuelQuestionFooter} />;
 }

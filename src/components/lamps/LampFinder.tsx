@@ -1,18 +1,17 @@
-import { router } from 'expo-router';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useLampSearch } from '../../hooks/useLampSearch';
-import { getVehicleHref } from '../../services/navigation';
 import type { Severity } from '../../types/guidance';
 import type { GuideProps } from '../cars/VehicleGuard';
 import { AppText } from '../ui/AppText';
+import { StatusText } from '../ui/StatusText';
 import { GridShortcuts } from './GridShortcuts';
 import { LampGrid } from './LampGrid';
 import { LampSearchField } from './LampSearchField';
 import { NoLampResults } from './NoLampResults';
 import { SeverityChips } from './SeverityChips';
-import { createTile, type Tile } from './tile';
+import { createTile, isEmergencyTile, openTile, type Tile } from './tile';
 
 /** The search box, severity chips and tiles of the Icon Grid. */
 export const LampFinder = memo(function LampFinder({ guide }: GuideProps): ReactNode {
@@ -26,19 +25,11 @@ export const LampFinder = memo(function LampFinder({ guide }: GuideProps): React
     () =>
       (matches ?? guide.icons)
         .map(createTile)
-        .filter(
-          (tile) => severity === null || tile.severity === null || tile.severity === severity,
-        ),
+        .filter((tile) => severity === null || isEmergencyTile(tile) || tile.severity === severity),
     [matches, guide, severity],
   );
 
-  const openTile = useCallback(
-    (tile: Tile) => {
-      const section = tile.severity === null ? 'emergencies' : 'lights';
-      router.navigate(getVehicleHref(`/${section}/${tile.id}`, vehicle));
-    },
-    [vehicle],
-  );
+  const handleTilePress = useCallback((tile: Tile) => openTile(tile, vehicle), [vehicle]);
 
   function clearFilters(): void {
     setQuery('');
@@ -52,19 +43,17 @@ export const LampFinder = memo(function LampFinder({ guide }: GuideProps): React
         tiles={tiles}
         isRanked={matches !== null}
         filterKey={`${severity} ${query}`}
-        onTilePress={openTile}
+        onTilePress={handleTilePress}
         emptyState={<NoLampResults onShowAll={clearFilters} />}
         header={
           <>
             <SeverityChips selectedSeverity={severity} onSelect={setSeverity} />
             <GridShortcuts vehicle={vehicle} />
             {matches !== null && tiles.length > 0 && (
-              <AppText role="status" aria-live="polite" size="small" isQuiet>
-                {grid.matchCount(tiles.length)}
-              </AppText>
+              <StatusText message={grid.matchCount(tiles.length)} />
             )}
             {matches === null && guide.manual === null && (
-              <AppText size="caption" isQuiet>
+              <AppText size="caption" isSecondary>
                 {grid.commonIcons(fuel[vehicle.fuelType])}
               </AppText>
             )}

@@ -7,7 +7,7 @@ import { LongList } from '../ui/LongList';
 import { createGroupedRows, createTileRows, type GridRow } from './gridRows';
 import { LampTile } from './LampTile';
 import { SeverityHeading } from './SeverityHeading';
-import type { Tile } from './tile';
+import { isEmergencyTile, type Tile } from './tile';
 
 /** The rows that fit a small phone. Search results share the screen with the keyboard. */
 const INITIAL_ROW_COUNTS = { grouped: 4, ranked: 2 };
@@ -18,7 +18,7 @@ interface Props {
   isRanked: boolean;
   filterKey: string;
   onTilePress: (tile: Tile) => void;
-  /** When defined, tiles are checkboxes. */
+  /** When defined, icon tiles are checkboxes. */
   checkedIds?: string[];
   header: ReactElement;
   emptyState: ReactElement;
@@ -53,11 +53,11 @@ export function LampGrid({
             <LampTile
               // Keyed by column, so that a recycled row updates its tiles and mounts none.
               key={columnIndex}
-              testID={`${tile.severity === null ? 'emergency' : 'tile'}-${tile.id}`}
+              testID={`${isEmergencyTile(tile) ? 'emergency' : 'tile'}-${tile.id}`}
               tile={tile}
               width={tileWidth}
               showsSeverity={isRanked}
-              isChecked={checkedIds?.includes(tile.id)}
+              isChecked={isEmergencyTile(tile) ? undefined : checkedIds?.includes(tile.id)}
               onPress={onTilePress}
             />
           ))}

@@ -48,7 +48,7 @@ export function LampIdentity({ guide, icon, onStateSelect }: Props): ReactNode {
             <AppText size="heading" isBold>
               {icon.name}
             </AppText>
-            <AppText size="small" isQuiet>
+            <AppText size="small" isSecondary>
               {joinParts([
                 strings.litColor[icon.litColor],
                 icon.condition?.badge,

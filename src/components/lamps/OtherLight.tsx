@@ -23,7 +23,7 @@ export function OtherLight({ guide, icon, onStateSelect }: Props): ReactNode {
   const { strings } = useDisplay();
   const { stopIf, never } = resolveWarning(guide, icon);
   return (
-    <Panel testID={`other-light-${icon.id}`}>
+    <Panel>
       <LampIdentity guide={guide} icon={icon} onStateSelect={onStateSelect} />
       {stopIf !== null && <StopIfNotice stopIf={stopIf} />}
       {never !== null && <NeverNotice never={never} />}

@@ -31,6 +31,7 @@ export const SeverityChips = memo(function SeverityChips({
             key={label}
             selected={isSelected}
             showSelectedCheck={false}
+            maxFontSizeMultiplier={1}
             // Paper does not expose `selected` on the web, so the label carries it.
             accessibilityLabel={isSelected ? strings.common.selected(label) : label}
             onPress={() => onSelect(isSelected ? null : severity)}

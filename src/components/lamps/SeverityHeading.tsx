@@ -13,7 +13,7 @@ export function SeverityHeading({ severity }: { severity: Severity }): ReactNode
     <View style={styles.row}>
       <View style={[styles.dot, { backgroundColor: SEVERITY_COLORS[severity] }]} />
       <AppText headingLevel={2}>{strings.severity[severity]}</AppText>
-      <AppText size="small" isQuiet>
+      <AppText size="small" isSecondary>
         {strings.severityHint[severity]}
       </AppText>
     </View>

@@ -10,8 +10,8 @@ export function UnknownLightScreen({ vehicle }: { vehicle: Vehicle }): ReactNode
   const { strings } = useDisplay();
   return (
     <BrokenLinkScreen
-      title={strings.problem.iconTitle}
-      body={strings.problem.iconBody}
+      title={strings.errors.iconTitle}
+      body={strings.errors.iconBody}
       action={{
         label: strings.grid.showAll,
         onPress: () => router.replace(getVehicleHref('/lights', vehicle)),

@@ -4,28 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { SPACE } from '../../theme/metrics';
 import type { Warning } from '../../types/guidance';
-import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { VerdictBanner } from './VerdictBanner';
 
 export function StopIfNotice({ stopIf }: { stopIf: string }): ReactNode {
-  const { palette, strings } = useDisplay();
+  const { strings } = useDisplay();
   return (
-    <Notice isDanger testID="stop-if">
-      <AppText size="small" isBold color={palette.danger}>
-        {strings.detail.stopIf}
-      </AppText>{' '}
+    <Notice isDanger testID="stop-if" lead={`${strings.detail.stopIf} `}>
       {stopIf}
     </Notice>
   );
 }
 
 export function NeverNotice({ never }: { never: string }): ReactNode {
-  return (
-    <Notice glyph="ban" testID="never">
-      {never}
-    </Notice>
-  );
+  return <Notice glyph="ban">{never}</Notice>;
 }
 
 /** The banner, followed by "stop if" and "never" where the warning has them. */

@@ -32,7 +32,7 @@ export function WarningScreen({ title, vehicle, warning, children }: Props): Rea
       footer={warning.canDrive !== 'yes' && <HelpBar vehicle={vehicle} />}
     >
       {children}
-      <AppText size="caption" isQuiet>
+      <AppText size="caption" isSecondary>
         {strings.detail.disclaimer}
       </AppText>
     </ScreenFrame>

@@ -1,4 +1,8 @@
+import { router } from 'expo-router';
+
+import { getVehicleHref } from '../../services/navigation';
 import type { Emergency, LitColor, Severity, WarningIcon } from '../../types/guidance';
+import type { Vehicle } from '../../types/vehicle';
 
 /** What a tile shows for an icon or an emergency. */
 export interface Tile {
@@ -15,4 +19,13 @@ export function createTile(entry: WarningIcon | Emergency): Tile {
   return 'severity' in entry
     ? entry
     : { ...entry, litColor: 'red', condition: null, severity: null };
+}
+
+export function isEmergencyTile(tile: Tile): boolean {
+  return tile.severity === null;
+}
+
+export function openTile(tile: Tile, vehicle: Vehicle): void {
+  const segment = isEmergencyTile(tile) ? 'emergencies' : 'lights';
+  router.navigate(getVehicleHref(`/${segment}/${tile.id}`, vehicle));
 }

@@ -24,7 +24,7 @@ export function ManualCard({ title, subtitle, model, year }: ManualEntry): React
   return (
     <Panel testID="manual-card" style={{ marginTop: SPACE.md }}>
       <AppText headingLevel={2}>{title}</AppText>
-      <AppText size="small" isQuiet>
+      <AppText size="small" isSecondary>
         {subtitle}
       </AppText>
       <OpenManualButton model={model} year={year} />

@@ -46,7 +46,7 @@ export function ManualSection({ vehicle, warning }: Props): ReactNode {
             : strings.manual.general}
         </AppText>
         {notes !== '' && (
-          <AppText size="small" isQuiet>
+          <AppText size="small" isSecondary>
             {notes}
           </AppText>
         )}

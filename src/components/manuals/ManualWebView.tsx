@@ -4,32 +4,44 @@ import { ProgressBar } from 'react-native-paper';
 import { WebView } from 'react-native-webview';
 
 import { useDisplay } from '../../contexts/DisplayContext';
+import { useShowToast } from '../../contexts/ToastContext';
 import { isPdfUrl, isSameOrigin } from '../../utils/url';
+import { ManualUnavailable } from './ManualUnavailable';
 import { OpenInBrowserPrompt } from './OpenInBrowserPrompt';
 
-interface Props {
-  url: string;
-  onLoadError: () => void;
-}
-
-export function ManualWebView({ url, onLoadError }: Props): ReactNode {
+export function ManualWebView({ url }: { url: string }): ReactNode {
   const { strings } = useDisplay();
+  const showToast = useShowToast();
   const [progress, setProgress] = useState(0);
   const [needsBrowser, setNeedsBrowser] = useState(!canDisplay(url));
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+
+  function handleLoadError(): void {
+    setHasLoadFailed(true);
+    setProgress(0);
+  }
 
   function canDisplay(requestUrl: string): boolean {
     // Android's WebView downloads a PDF and shows a blank page.
     return isSameOrigin(requestUrl, url) && !(Platform.OS === 'android' && isPdfUrl(requestUrl));
   }
 
-  function shouldLoadRequest(request: { url: string; isTopFrame: boolean }): boolean {
+  function shouldLoadRequest(request: { url: string; isTopFrame?: boolean }): boolean {
     const isAllowed = canDisplay(request.url);
-    if (!isAllowed && request.isTopFrame) {
-      setNeedsBrowser(true);
+    // Android omits `isTopFrame`. A page that has loaded stays open when a link on it is refused.
+    if (!isAllowed && request.isTopFrame !== false) {
+      if (progress < 1) {
+        setNeedsBrowser(true);
+      } else {
+        showToast(strings.manual.linkNeedsBrowser);
+      }
     }
     return isAllowed;
   }
 
+  if (hasLoadFailed) {
+    return <ManualUnavailable onRetry={() => setHasLoadFailed(false)} />;
+  }
   if (needsBrowser) {
     return <OpenInBrowserPrompt />;
   }
@@ -40,14 +52,15 @@ export function ManualWebView({ url, onLoadError }: Props): ReactNode {
         testID="manual-web-view"
         source={{ uri: url }}
         incognito
+        setSupportMultipleWindows={false}
         // A URL outside `originWhitelist` would be passed to the OS; `shouldLoadRequest` decides.
         originWhitelist={['*']}
         onShouldStartLoadWithRequest={shouldLoadRequest}
         onLoadProgress={({ nativeEvent }) => setProgress(nativeEvent.progress)}
-        onError={onLoadError}
-        onHttpError={onLoadError}
-        onRenderProcessGone={onLoadError}
-        onContentProcessDidTerminate={onLoadError}
+        onError={handleLoadError}
+        onHttpError={handleLoadError}
+        onRenderProcessGone={handleLoadError}
+        onContentProcessDidTerminate={handleLoadError}
       />
     </>
   );

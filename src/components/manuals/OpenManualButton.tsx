@@ -24,7 +24,7 @@ export function OpenManualButton({ model, year, iconId }: Props): ReactNode {
   return (
     <>
       {link.note && (
-        <AppText size="small" isQuiet>
+        <AppText size="small" isSecondary>
           {strings.manual.linkNote(link.note[language])}
         </AppText>
       )}

@@ -19,7 +19,7 @@ function BrandHelpline({ brand, isPrimary }: { brand: Brand; isPrimary: boolean 
   const helpline = brand.roadsideHelpline;
   if (helpline === null) {
     return (
-      <AppText size="small" isQuiet>
+      <AppText size="small" isSecondary>
         {call.noHelpline(brand.name)}
       </AppText>
     );

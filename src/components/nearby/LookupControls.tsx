@@ -18,7 +18,7 @@ function LocationRequest({
   const { nearby } = useDisplay().strings;
   return (
     <>
-      <AppText size="small" isQuiet>
+      <AppText size="small" isSecondary>
         {nearby.reason}
       </AppText>
       <ActionButton
@@ -35,15 +35,15 @@ function LocationRequest({
 export function LookupControls({ lookup }: { lookup: NearbyLookup }): ReactNode {
   const { nearby } = useDisplay().strings;
   const [prefersText, setPrefersText] = useState(false);
-  const problem = lookup.state.status === 'no-position' ? lookup.state.problem : null;
-  const isFirstUse = problem === 'undetermined';
-  const hasLocationFailed = problem !== null && !isFirstUse;
-  const showsTextForm = prefersText || problem !== null;
+  const error = lookup.state.status === 'no-position' ? lookup.state.error : null;
+  const isFirstUse = error === 'undetermined';
+  const hasLocationFailed = error !== null && !isFirstUse;
+  const showsTextForm = prefersText || error !== null;
   const { searchByPosition } = lookup;
 
   return (
     <>
-      {hasLocationFailed && <Notice isAlert>{nearby.locationProblem[problem]}</Notice>}
+      {hasLocationFailed && <Notice isAlert>{nearby.locationError[error]}</Notice>}
       {isFirstUse && <LocationRequest isPrimary onPress={searchByPosition} />}
       {showsTextForm ? (
         <CityOrPinForm onEdit={() => setPrefersText(true)} onSearch={lookup.searchByText} />

@@ -32,10 +32,10 @@ export function PlaceCard({ place, markerNumber }: Props): ReactNode {
         <AppText size="small">
           {joinParts([kindLabel, formatDistance(place.distanceKm.toFixed(1))])}
         </AppText>
-        <AppText size="small" isQuiet>
+        <AppText size="small" isSecondary>
           {place.address || nearby.noAddress}
         </AppText>
-        <AppText size="caption" isQuiet>
+        <AppText size="caption" isSecondary>
           {joinParts([nearby.sourceYear(place.sourceYear), place.phone === null && nearby.noPhone])}
         </AppText>
         <View style={styles.directions}>

@@ -70,7 +70,7 @@ export function PlacePlot({ places, position }: PlaceMapProps): ReactNode {
           ))}
         </MaxTextScale>
       </View>
-      <AppText size="caption" isQuiet align="center">
+      <AppText size="caption" isSecondary align="center">
         {strings.nearby.plotCaption}
       </AppText>
     </Panel>

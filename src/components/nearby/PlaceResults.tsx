@@ -5,9 +5,8 @@ import { OPENSTREETMAP_COPYRIGHT_URL } from '../../services/externalLinks';
 import type { NearbyResult } from '../../services/nearbyPlaces';
 import type { Coordinates } from '../../types/place';
 import { ActionButton } from '../ui/ActionButton';
-import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
-import { Panel } from '../ui/Panel';
+import { StatusText } from '../ui/StatusText';
 import { PlaceCard } from './PlaceCard';
 import { PlaceMap } from './PlaceMap';
 import { PlacePlot } from './PlacePlot';
@@ -24,12 +23,7 @@ export function PlaceResults({ result, position, requestedRadiusKm, isOffline }:
   const { places, radiusKm } = result;
 
   if (places.length === 0) {
-    return (
-      <Panel role="alert" aria-live="polite">
-        <AppText isBold>{nearby.noResults}</AppText>
-        <AppText size="small">{nearby.noResultsHint}</AppText>
-      </Panel>
-    );
+    return <Notice isAlert lead={nearby.noResults}>{`\n${nearby.noResultsHint}`}</Notice>;
   }
 
   const MapComponent = isOffline ? PlacePlot : PlaceMap;
@@ -39,9 +33,7 @@ export function PlaceResults({ result, position, requestedRadiusKm, isOffline }:
       : nearby.widened(requestedRadiusKm, radiusKm);
   return (
     <>
-      <AppText role="status" aria-live="polite" size="small">
-        {radiusText} {nearby.distanceOrigin[places[0].distanceOrigin]}
-      </AppText>
+      <StatusText message={`${radiusText} ${nearby.distanceOrigin[places[0].distanceOrigin]}`} />
       <MapComponent places={places} position={position} />
       {places.map((place, index) => (
         <PlaceCard key={place.id} place={place} markerNumber={index + 1} />

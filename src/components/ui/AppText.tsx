@@ -12,17 +12,20 @@ export const MaxTextScale = createContext(Infinity);
 
 type FontSizeName = keyof typeof FONT_SIZES;
 
-/** Returns the `fontSize` to pass to the platform, which multiplies it by its own font scale. */
+/**
+ * Returns a size that includes the system's font scale, so use it with `allowFontScaling={false}`.
+ * Android 14 scales `fontSize` and `lineHeight` by different factors, which clips Devanagari.
+ */
 export function useFontSize(size: FontSizeName, maxScale = Infinity): number {
-  const { textScale, nativeFontScale } = useDisplay();
+  const { textScale } = useDisplay();
   const scale = Math.min(textScale, maxScale, useContext(MaxTextScale));
-  return (FONT_SIZES[size] * scale) / nativeFontScale;
+  return FONT_SIZES[size] * scale;
 }
 
 interface Props extends TextProps {
   size?: FontSizeName;
   isBold?: boolean;
-  isQuiet?: boolean;
+  isSecondary?: boolean;
   color?: string;
   align?: TextStyle['textAlign'];
   headingLevel?: 1 | 2;
@@ -31,7 +34,7 @@ interface Props extends TextProps {
 export function AppText({
   size = 'body',
   isBold = false,
-  isQuiet = false,
+  isSecondary = false,
   color,
   align,
   headingLevel,
@@ -44,7 +47,7 @@ export function AppText({
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT_RATIOS[language],
     fontWeight: isBold || headingLevel ? '700' : '400',
-    color: color ?? (isQuiet ? palette.quietText : palette.text),
+    color: color ?? (isSecondary ? palette.secondaryText : palette.text),
     textAlign: align,
     flexShrink: 1,
     minWidth: 0,
@@ -53,6 +56,7 @@ export function AppText({
   return (
     <Text
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      allowFontScaling={false}
       accessibilityLanguage={language}
       {...textProps}
       style={[textStyle, style]}

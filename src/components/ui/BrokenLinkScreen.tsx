@@ -16,7 +16,7 @@ interface Props {
 export function BrokenLinkScreen({ title, body, action }: Props): ReactNode {
   const { strings } = useDisplay();
   return (
-    <ScreenFrame title={strings.problem.screenTitle}>
+    <ScreenFrame title={strings.errors.screenTitle}>
       <EmptyState glyph="help-circle-outline" title={title} body={body}>
         <ActionButton {...(action ?? { label: strings.common.goHome, onPress: goHome })} />
       </EmptyState>

@@ -24,7 +24,7 @@ export function EmptyState({ glyph, title, body, children }: Props): ReactNode {
       <AppText headingLevel={2} size="heading" align="center">
         {title}
       </AppText>
-      <AppText isQuiet align="center">
+      <AppText isSecondary align="center">
         {body}
       </AppText>
       {children}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useDisplay } from '../../contexts/DisplayContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme/metrics';
 import { MAX_INPUT_LENGTH } from '../../utils/text';
 import { AppText, useFontSize } from './AppText';
@@ -14,6 +15,7 @@ interface Props extends TextInputProps {
 
 export function FormField({ label, error, hint, ...inputProps }: Props): ReactNode {
   const { palette } = useDisplay();
+  useAnnouncement(error);
   const inputStyle = {
     fontSize: useFontSize('body'),
     color: palette.text,
@@ -27,18 +29,18 @@ export function FormField({ label, error, hint, ...inputProps }: Props): ReactNo
         aria-label={label}
         maxLength={MAX_INPUT_LENGTH}
         autoCorrect={false}
-        placeholderTextColor={palette.quietText}
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        placeholderTextColor={palette.secondaryText}
+        allowFontScaling={false}
         {...inputProps}
         style={[styles.input, inputStyle]}
       />
       {error !== null && (
-        <AppText role="alert" aria-live="polite" size="small" isBold color={palette.danger}>
+        <AppText role="alert" size="small" isBold color={palette.danger}>
           {error}
         </AppText>
       )}
       {hint !== undefined && (
-        <AppText size="small" isQuiet>
+        <AppText size="small" isSecondary>
           {hint}
         </AppText>
       )}

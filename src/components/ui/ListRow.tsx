@@ -33,12 +33,12 @@ export function ListRow({
       <View style={styles.text}>
         <AppText>{title}</AppText>
         {subtitle !== undefined && (
-          <AppText size="small" isQuiet>
+          <AppText size="small" isSecondary>
             {subtitle}
           </AppText>
         )}
       </View>
-      <Glyph name={trailingGlyph ?? defaultTrailingGlyph} size={18} color={palette.quietText} />
+      <Glyph name={trailingGlyph ?? defaultTrailingGlyph} size={18} color={palette.secondaryText} />
     </Touchable>
   );
 }

@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { BACKDROP_COLOR } from '../../theme/palette';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { ToastHost } from './ToastHost';
 
 interface Props {
   title: string;
@@ -24,21 +25,38 @@ export function ModalDialog({ title, onDismiss, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
   const colors = { backgroundColor: palette.surface, borderColor: palette.outline };
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
-      <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-        <View style={styles.position}>
-          <Surface mode="flat" elevation={0} style={[styles.dialog, colors]}>
-            <ScrollView contentContainerStyle={styles.content}>
-              <AppText headingLevel={2} size="heading">
-                {title}
-              </AppText>
-              {children}
-            </ScrollView>
-            <ActionButton variant="outlined" label={strings.common.cancel} onPress={onDismiss} />
-          </Surface>
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      {/* The root ToastHost would draw behind the modal. */}
+      <ToastHost>
+        <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+          <View style={styles.position}>
+            <Surface mode="flat" elevation={0} style={[styles.dialog, colors]}>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                <AppText headingLevel={2} size="heading">
+                  {title}
+                </AppText>
+                {children}
+              </ScrollView>
+              <ActionButton variant="outlined" label={strings.common.cancel} onPress={onDismiss} />
+            </Surface>
+          </View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
         </View>
-        <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
-      </View>
+      </ToastHost>
     </Modal>
   );
 }

@@ -41,7 +41,11 @@ export function ScreenFrame({
 
   return (
     // Android draws edge to edge and does not resize the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.fill}
+    >
       <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
         <View style={[barStyle, styles.topBar, { paddingTop: insets.top }]}>
           <View style={styles.column}>

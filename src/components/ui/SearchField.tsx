@@ -27,7 +27,7 @@ export function SearchField({ label, example, value, onChangeText, testID }: Pro
         role="searchbox"
         aria-label={label}
         placeholder={example && textScale <= 1 ? example : label}
-        placeholderTextColor={palette.quietText}
+        placeholderTextColor={palette.secondaryText}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_INPUT_LENGTH}
@@ -35,7 +35,7 @@ export function SearchField({ label, example, value, onChangeText, testID }: Pro
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        allowFontScaling={false}
         style={[
           styles.input,
           value !== '' && styles.inputWithText,
@@ -43,7 +43,7 @@ export function SearchField({ label, example, value, onChangeText, testID }: Pro
         ]}
       />
       <View style={styles.searchGlyph}>
-        <Glyph name="search" size={20} color={palette.quietText} />
+        <Glyph name="search" size={20} color={palette.secondaryText} />
       </View>
       {value !== '' && (
         <View style={styles.clearButton}>

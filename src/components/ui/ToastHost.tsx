@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import { ToastContext } from '../../contexts/ToastContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { AppText } from './AppText';
 
@@ -14,25 +15,27 @@ const BOTTOM_OFFSET = 88;
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { palette } = useDisplay();
   const insets = useSafeAreaInsets();
-  const [message, setMessage] = useState<string | null>(null);
+  // An object, so that repeating a message restarts its timer.
+  const [toast, setToast] = useState<{ message: string } | null>(null);
+  const showToast = useCallback((message: string) => setToast({ message }), []);
+  useAnnouncement(toast?.message ?? null);
 
   useEffect(() => {
-    if (message === null) {
+    if (toast === null) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(message);
-    const timer = setTimeout(() => setMessage(null), TOAST_DURATION_MS);
+    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, [toast]);
 
   const toastStyle = { bottom: insets.bottom + BOTTOM_OFFSET, backgroundColor: palette.text };
   return (
-    <ToastContext value={setMessage}>
+    <ToastContext value={showToast}>
       {children}
-      {message !== null && (
+      {toast !== null && (
         <View role="alert" style={[styles.toast, toastStyle]}>
           <AppText size="small" color={palette.page}>
-            {message}
+            {toast.message}
           </AppText>
         </View>
       )}

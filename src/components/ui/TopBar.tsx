@@ -28,7 +28,7 @@ export function TopBar({ title, subtitle, titleAction, leading, actions }: TopBa
         {titleAction && <Glyph name="caret-down" size={14} color={palette.text} />}
       </View>
       {Boolean(subtitle) && (
-        <AppText size="caption" isQuiet>
+        <AppText size="caption" isSecondary>
           {subtitle}
         </AppText>
       )}

@@ -19,6 +19,8 @@ test.each([
   ['dor opn', 'petrol', 'door-open'],
   ['checkengine problem', 'petrol', 'check-engine'],
   ['लाल दीये जैसा निशान', 'petrol', 'oil-pressure'],
+  ['check eng', 'petrol', 'check-engine'],
+  ['[- +]', 'petrol', 'battery-charge'],
   ['dfp', 'diesel', 'dpf'],
   ['transm', 'petrol', 'transmission-fault'],
   ['HV critical error', 'ev', 'ev-battery-fault'],

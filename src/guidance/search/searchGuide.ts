@@ -78,9 +78,7 @@ export function searchGuide(
   if (query.isEmpty) {
     return null;
   }
-  while (index.indexNextDocument()) {
-    // Completes whatever background indexing has left.
-  }
+  index.indexDocumentsUntil(Infinity);
   if (query.words.length === 0) {
     return searchByAppearance(index, icons, query);
   }

@@ -24,8 +24,8 @@ export interface SearchIndex {
   synonymSearch: MiniSearch;
   knownTerms: Set<string>;
   documents: Map<string, IndexedDocument>;
-  /** Indexes one more document. Returns false when none was left. */
-  indexNextDocument(): boolean;
+  /** Indexes pending documents until the timestamp `deadlineMs`. Returns true when none is left. */
+  indexDocumentsUntil(deadlineMs: number): boolean;
 }
 
 /** Returns an empty index that can be filled in small steps, without blocking the interface. */
@@ -48,11 +48,7 @@ export function createSearchIndex(data: SearchData): SearchIndex {
     })),
   );
 
-  function indexNextDocument(): boolean {
-    const document = data.documents[documents.size];
-    if (!document) {
-      return false;
-    }
+  function indexDocument(document: SearchDocument): void {
     const { id, names, keywords } = document;
     const phrases = [...names, ...keywords];
     const phraseTerms = phrases.map((phrase) => phrase.split(' ').map(analyzer.getTerm));
@@ -63,8 +59,14 @@ export function createSearchIndex(data: SearchData): SearchIndex {
       names: [...new Set(phraseTerms.slice(0, names.length).flat())].join(' '),
       keywords: phraseTerms.flat().join(' '),
     });
-    return true;
   }
 
-  return { analyzer, miniSearch, synonymSearch, knownTerms, documents, indexNextDocument };
+  function indexDocumentsUntil(deadlineMs: number): boolean {
+    while (documents.size < data.documents.length && Date.now() < deadlineMs) {
+      indexDocument(data.documents[documents.size]);
+    }
+    return documents.size === data.documents.length;
+  }
+
+  return { analyzer, miniSearch, synonymSearch, knownTerms, documents, indexDocumentsUntil };
 }

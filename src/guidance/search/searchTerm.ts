@@ -26,15 +26,14 @@ function getLooseOptions(term: string, isBeingTyped: boolean): SearchOptions {
   };
 }
 
-/** Matches `term` exactly, and by prefix or with typos only when the index lacks it. */
+/** Matches `term`, allowing typos only when the index lacks it. */
 export function searchTerm(
-  { miniSearch, synonymSearch }: SearchIndex,
+  { miniSearch, synonymSearch, knownTerms }: SearchIndex,
   term: string,
   isBeingTyped: boolean,
 ): SearchResult[] {
-  const exactResults = miniSearch.search(term);
-  if (exactResults.length > 0) {
-    return exactResults;
+  if (knownTerms.has(term)) {
+    return miniSearch.search(term, { prefix: isBeingTyped });
   }
   const looseOptions = getLooseOptions(term, isBeingTyped);
   const synonymTerms = synonymSearch.search(term, looseOptions).map(({ id }) => id);

@@ -7,6 +7,7 @@ const SYMBOL_REWRITES: Rewrite[] = [
   [/[(\\|]\s*_+\s*!\s*_+\s*[)/|]/g, ' exclamation horseshoe '],
   [/[([{]\s*!+\s*[)\]}]/g, ' exclamation brackets '],
   [/[([{]\s*([apih])\s*[)\]}]/g, ' letter$1 brackets '],
+  [/\+\s*(?:and |\/)?-|-\s*(?:and |\/)?\+/g, ' plus minus '],
   [/\/\s*!\s*\\|⚠/g, ' triangle exclamation '],
   [/^\s*!+\s*$|(?:^|\s)!(?=\s+\S)/g, ' exclamation '],
   [/\b(with|and|aur|red|yellow|amber|orange|circle|triangle)\s+!/g, '$1 exclamation '],

@@ -3,7 +3,6 @@ export const en = {
     appName: 'Batti',
     back: 'Back',
     cancel: 'Cancel',
-    close: 'Close',
     retry: 'Retry',
     loading: 'Loading',
     clearText: 'Clear search',
@@ -151,7 +150,7 @@ export const en = {
     useLocation: 'Use my location',
     typeInstead: 'Type a city or PIN instead',
     searching: 'Looking for places…',
-    locationProblem: {
+    locationError: {
       denied: 'Batti is not allowed to use your location. Type where you are instead.',
       unavailable: 'Location is switched off or unavailable. Type where you are instead.',
       timeout: 'Finding your location is taking too long. Type where you are instead.',
@@ -215,6 +214,7 @@ export const en = {
     unavailable: 'Manual page unavailable',
     unavailableBody: 'Check your internet connection. The maker may also have moved the page.',
     stillOffline: 'There is still no internet connection.',
+    linkNeedsBrowser: 'That link cannot open here. Use Open in browser.',
     externalTitle: 'This manual opens in your browser',
     externalBody: 'It cannot be shown inside Batti here. It needs internet and may be a large PDF.',
   },
@@ -278,10 +278,10 @@ export const en = {
       },
     },
   },
-  problem: {
+  errors: {
     screenTitle: 'Not found',
-    addressTitle: 'This page does not exist',
-    addressBody: 'The link may be incomplete or out of date.',
+    routeTitle: 'This page does not exist',
+    routeBody: 'The link may be incomplete or out of date.',
     modelTitle: 'We don’t know that car model',
     modelBody: 'The link may be mistyped. Choose the car from the list.',
     fuelUnknown: 'We don’t know that fuel type for this car. Choose one below.',

@@ -5,7 +5,6 @@ export const hi: Strings = {
     appName: 'बत्ती',
     back: 'वापस',
     cancel: 'रहने दें',
-    close: 'बंद करें',
     retry: 'फिर कोशिश करें',
     loading: 'लोड हो रहा है',
     clearText: 'खोज मिटाएँ',
@@ -145,7 +144,7 @@ export const hi: Strings = {
     useLocation: 'मेरी लोकेशन लें',
     typeInstead: 'शहर या पिन कोड लिखें',
     searching: 'जगहें खोज रहे हैं…',
-    locationProblem: {
+    locationError: {
       denied: 'ऐप को लोकेशन की इजाज़त नहीं है। लिखकर बताएँ कि आप कहाँ हैं।',
       unavailable: 'लोकेशन बंद है या मिल नहीं रही। लिखकर बताएँ कि आप कहाँ हैं।',
       timeout: 'लोकेशन मिलने में बहुत देर लग रही है। लिखकर बताएँ कि आप कहाँ हैं।',
@@ -207,6 +206,7 @@ export const hi: Strings = {
     unavailable: 'मैनुअल का पेज नहीं खुल रहा',
     unavailableBody: 'अपना इंटरनेट देखें। हो सकता है कंपनी ने पेज की जगह बदल दी हो।',
     stillOffline: 'इंटरनेट अब भी नहीं चल रहा।',
+    linkNeedsBrowser: 'वह लिंक यहाँ नहीं खुल सकता। “ब्राउज़र में खोलें” दबाएँ।',
     externalTitle: 'यह मैनुअल ब्राउज़र में खुलता है',
     externalBody: 'यहाँ यह ऐप के अंदर नहीं दिख सकता। इसके लिए इंटरनेट चाहिए और PDF बड़ी हो सकती है।',
   },
@@ -270,10 +270,10 @@ export const hi: Strings = {
       },
     },
   },
-  problem: {
+  errors: {
     screenTitle: 'नहीं मिला',
-    addressTitle: 'यह पेज मौजूद नहीं है',
-    addressBody: 'लिंक अधूरा या पुराना हो सकता है।',
+    routeTitle: 'यह पेज मौजूद नहीं है',
+    routeBody: 'लिंक अधूरा या पुराना हो सकता है।',
     modelTitle: 'गाड़ी का यह मॉडल हमारे पास नहीं है',
     modelBody: 'लिंक गलत हो सकता है। लिस्ट से गाड़ी चुनें।',
     fuelUnknown: 'इस गाड़ी के लिए यह फ़्यूल हमारे पास नहीं है। नीचे से चुनें।',

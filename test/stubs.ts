@@ -6,15 +6,15 @@ export const FIXED_POSITION = { lat: 18.520431, lon: 73.856744 };
 
 export function createPlace(overrides: Partial<NearbyPlace> = {}): NearbyPlace {
   return {
-    id: 'stand-in-workshop',
-    name: 'Stand-in workshop',
+    id: 'stub-workshop',
+    name: 'Stub workshop',
     kind: 'service',
     lat: 18.6283,
     lon: 73.8567,
     distanceKm: 12,
     distanceOrigin: 'position',
     phone: null,
-    address: 'Stand-in address',
+    address: 'Stub address',
     isApproximate: false,
     sourceYear: 2026,
     ...overrides,
@@ -24,10 +24,10 @@ export function createPlace(overrides: Partial<NearbyPlace> = {}): NearbyPlace {
 /** All are 12 km from `FIXED_POSITION`. */
 const FIXED_PLACES = [
   createPlace(),
-  createPlace({ id: 'stand-in-garage', name: 'Stand-in garage', kind: 'garage', lat: 18.4125 }),
+  createPlace({ id: 'stub-garage', name: 'Stub garage', kind: 'garage', lat: 18.4125 }),
   createPlace({
-    id: 'stand-in-charger',
-    name: 'Stand-in charger',
+    id: 'stub-charger',
+    name: 'Stub charger',
     kind: 'charger',
     lat: 18.5204,
     lon: 73.9705,
@@ -35,15 +35,13 @@ const FIXED_PLACES = [
 ];
 
 /** Resolves every search to `response`, or rejects with it when it is an Error. */
-export function createPlaceSearchStandIn(
-  response: NearbyPlace[] | Error = FIXED_PLACES,
-): PlaceSearch {
-  const search = () =>
+export function createPlaceSearchStub(response: NearbyPlace[] | Error = FIXED_PLACES): PlaceSearch {
+  const searchPlaces = () =>
     response instanceof Error ? Promise.reject(response) : Promise.resolve(response);
-  return { searchByCoords: search, searchByText: search };
+  return { searchByCoords: searchPlaces, searchByText: searchPlaces };
 }
 
-export function createLocationStandIn(overrides: Partial<LocationSource> = {}): LocationSource {
+export function createLocationStub(overrides: Partial<LocationSource> = {}): LocationSource {
   return {
     getPermission: async () => 'granted',
     requestPermission: async () => 'granted',

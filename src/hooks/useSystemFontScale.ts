@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+export function useSystemFontScale(): number {
+  return useWindowDimensions().fontScale;
+}
