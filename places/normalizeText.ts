@@ -1,4 +1,5 @@
-const DEVANAGARI_DIGITS = '०१२३४५६७८९';
+import { convertToLatinDigits } from '../src/utils/text';
+
 const NON_ASCII = /[^ -~]/;
 /** Latin accents, the nukta, and the zero-width non-joiner and joiner. */
 const IGNORED_MARKS = /[\u0300-\u036f]|\u093c|\u200c|\u200d/g;
@@ -9,11 +10,10 @@ const ANUSVARA = '\u0902';
 const SEPARATORS = /(?:[^a-z0-9\u00c0-\uffff]|[।॥॰\u2000-\u206f\ufeff])+/g;
 
 function foldUnicode(text: string): string {
-  return text
+  return convertToLatinDigits(text)
     .normalize('NFKD')
     .replace(IGNORED_MARKS, '')
-    .replace(NASAL_VARIANTS, ANUSVARA)
-    .replace(/[०-९]/g, (digit) => String(DEVANAGARI_DIGITS.indexOf(digit)));
+    .replace(NASAL_VARIANTS, ANUSVARA);
 }
 
 /** Returns the lower-case words of `text`, separated by single spaces, with ASCII digits. */

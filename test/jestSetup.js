@@ -26,6 +26,9 @@ jest.mock('expo-speech', () => ({
 beforeEach(async () => {
   await require('@react-native-async-storage/async-storage').clear();
   jest.clearAllMocks();
+  require('react-native').Dimensions.set({
+    window: { width: 360, height: 640, scale: 2, fontScale: 1 },
+  });
   require('expo-network').useNetworkState.mockReturnValue({ isConnected: true });
   require('expo-localization').useLocales.mockReturnValue([{ languageCode: 'en' }]);
 });

@@ -12,7 +12,7 @@ manualPortalUrl: https://www.hondacarindia.com/ownersmanual
 models:
   - id: honda-city
     name: City
-    aliases: [City ZX, City e:HEV, City Hybrid]
+    aliases: [City ZX, City e:HEV, City Hybrid, सिटी]
     fuels: [petrol, diesel]
     equipment: [hybrid]
     years: { from: 1998, to: null }
@@ -57,6 +57,7 @@ models:
     years: { from: 2011, to: 2019 }
   - id: honda-amaze
     name: Amaze
+    aliases: [अमेज़]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2013, to: null }

@@ -15,7 +15,7 @@ manualPortalUrl: https://www.hyundai.com/in/en/connect-to-service/hyundai-servic
 models:
   - id: hyundai-santro
     name: Santro
-    aliases: [Santro Xing, Santro Zip]
+    aliases: [Santro Xing, Santro Zip, सैंट्रो]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 1998, to: 2022 }
@@ -61,7 +61,7 @@ models:
         years: { from: 2020, to: 2022 }
   - id: hyundai-verna
     name: Verna
-    aliases: [Fluidic Verna, Verna Transform]
+    aliases: [Fluidic Verna, Verna Transform, वरना]
     fuels: [petrol, diesel]
     years: { from: 2006, to: null }
     manualLinks:
@@ -123,7 +123,7 @@ models:
     years: { from: 2014, to: 2020 }
   - id: hyundai-creta
     name: Creta
-    aliases: [Creta N Line]
+    aliases: [Creta N Line, क्रेटा]
     fuels: [petrol, diesel]
     years: { from: 2015, to: null }
     manualLinks:
@@ -140,7 +140,7 @@ models:
         years: { from: 2020, to: 2024 }
   - id: hyundai-venue
     name: Venue
-    aliases: [Venue N Line]
+    aliases: [Venue N Line, वेन्यू]
     fuels: [petrol, diesel]
     years: { from: 2019, to: null }
     manualLinks:
@@ -192,6 +192,7 @@ models:
         years: { from: 2019, to: 2023 }
   - id: hyundai-aura
     name: Aura
+    aliases: [ऑरा]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2020, to: null }
@@ -246,6 +247,7 @@ models:
         years: { from: 2022, to: 2026 }
   - id: hyundai-exter
     name: Exter
+    aliases: [एक्सटर]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 2023, to: null }

@@ -13,6 +13,7 @@ manualPortalUrl: null
 models:
   - id: kia-seltos
     name: Seltos
+    aliases: [सेल्टोस]
     fuels: [petrol, diesel]
     years: { from: 2019, to: null }
     manualLinks:
@@ -31,6 +32,7 @@ models:
     years: { from: 2020, to: null }
   - id: kia-sonet
     name: Sonet
+    aliases: [सोनेट]
     fuels: [petrol, diesel]
     years: { from: 2020, to: null }
     manualLinks:
@@ -41,6 +43,7 @@ models:
         source: https://github.com/shubhh00/DashLens/blob/3affad5b798e44c806ec377b0a0c1d3d3b02d8bf/server/cache/kia_sonet.json
   - id: kia-carens
     name: Carens
+    aliases: [कैरेंस]
     fuels: [petrol, diesel]
     years: { from: 2022, to: null }
     manualLinks:

@@ -16,7 +16,7 @@ models:
     years: { from: 1996, to: 2006 }
   - id: mahindra-bolero
     name: Bolero
-    aliases: [Bolero Power Plus]
+    aliases: [Bolero Power Plus, बोलेरो]
     fuels: [diesel]
     years: { from: 2000, to: null }
   - id: mahindra-bolero-camper
@@ -31,7 +31,7 @@ models:
     years: { from: 2003, to: null }
   - id: mahindra-scorpio
     name: Scorpio
-    aliases: [Scorpio Getaway]
+    aliases: [Scorpio Getaway, स्कॉर्पियो]
     fuels: [petrol, diesel]
     equipment: [mild-hybrid]
     years: { from: 2002, to: 2022 }
@@ -46,6 +46,7 @@ models:
     years: { from: 2009, to: 2019 }
   - id: mahindra-thar
     name: Thar
+    aliases: [थार]
     fuels: [petrol, diesel]
     years: { from: 2010, to: null }
   - id: mahindra-verito
@@ -118,13 +119,14 @@ models:
         source: https://github.com/shubhh00/DashLens/blob/9ca499907133009e5d823fd6d1a0d0b136958b54/server/cache/mahindra_xuv700.json
   - id: mahindra-scorpio-n
     name: Scorpio-N
-    aliases: [ScorpioN]
+    aliases: [ScorpioN, स्कॉर्पियो एन]
     fuels: [petrol, diesel]
     years: { from: 2022, to: null }
     manualLinks:
       - url: https://mvault-cloudfront.mahindra.com/2025/08/26/Owners-Manuals/Scorpio-N/Scorpio-N-Owners-Manual.html
   - id: mahindra-scorpio-classic
     name: Scorpio Classic
+    aliases: [स्कॉर्पियो क्लासिक]
     fuels: [diesel]
     years: { from: 2022, to: null }
     manualLinks:

@@ -20,7 +20,7 @@ models:
     years: { from: 1983, to: 2014 }
   - id: maruti-suzuki-omni
     name: Omni
-    aliases: [Maruti Van]
+    aliases: [Maruti Van, ओमनी]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 1984, to: 2019 }
@@ -39,6 +39,7 @@ models:
     years: { from: 1994, to: 2008 }
   - id: maruti-suzuki-alto
     name: Alto
+    aliases: [ऑल्टो]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 2000, to: 2012 }
@@ -49,7 +50,7 @@ models:
     years: { from: 2012, to: 2023 }
   - id: maruti-suzuki-alto-k10
     name: Alto K10
-    aliases: [K10, Tour H1]
+    aliases: [K10, Tour H1, ऑल्टो K10]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 2010, to: null }
@@ -58,7 +59,7 @@ models:
         source: https://github.com/shubhh00/DashLens/blob/3affad5b798e44c806ec377b0a0c1d3d3b02d8bf/server/cache/maruti_altok10.json
   - id: maruti-suzuki-wagon-r
     name: Wagon R
-    aliases: [WagonR, Wagon R Stingray, Stingray, Tour H3]
+    aliases: [WagonR, Wagon R Stingray, Stingray, Tour H3, वैगन आर]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 1999, to: null }
@@ -71,6 +72,7 @@ models:
     years: { from: 2001, to: 2010 }
   - id: maruti-suzuki-swift
     name: Swift
+    aliases: [स्विफ्ट]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2005, to: null }
@@ -94,7 +96,7 @@ models:
     years: { from: 2007, to: 2014 }
   - id: maruti-suzuki-dzire
     name: Dzire
-    aliases: [Swift Dzire, Dzire Tour, Tour S, Desire]
+    aliases: [Swift Dzire, Dzire Tour, Tour S, Desire, डिज़ायर]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2008, to: null }
@@ -112,7 +114,7 @@ models:
     years: { from: 2009, to: 2017 }
   - id: maruti-suzuki-eeco
     name: Eeco
-    aliases: [Tour V]
+    aliases: [Tour V, ईको]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 2010, to: null }
@@ -122,7 +124,7 @@ models:
     years: { from: 2011, to: 2014 }
   - id: maruti-suzuki-ertiga
     name: Ertiga
-    aliases: [Tour M]
+    aliases: [Tour M, अर्टिगा]
     fuels: [petrol, diesel]
     equipment: [cng, mild-hybrid]
     years: { from: 2012, to: null }
@@ -131,7 +133,7 @@ models:
         source: https://github.com/shubhh00/DashLens/blob/3affad5b798e44c806ec377b0a0c1d3d3b02d8bf/server/cache/maruti_ertiga.json
   - id: maruti-suzuki-celerio
     name: Celerio
-    aliases: [Celerio X, Tour H2]
+    aliases: [Celerio X, Tour H2, सेलेरियो]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2014, to: null }
@@ -140,6 +142,7 @@ models:
         source: https://github.com/shubhh00/DashLens/blob/3affad5b798e44c806ec377b0a0c1d3d3b02d8bf/server/cache/maruti_celerio.json
   - id: maruti-suzuki-ciaz
     name: Ciaz
+    aliases: [सियाज़]
     fuels: [petrol, diesel]
     equipment: [mild-hybrid]
     years: { from: 2014, to: 2025 }
@@ -151,7 +154,7 @@ models:
     years: { from: 2015, to: 2022 }
   - id: maruti-suzuki-baleno
     name: Baleno
-    aliases: [Baleno RS, Baleno Altura]
+    aliases: [Baleno RS, Baleno Altura, बलेनो]
     fuels: [petrol, diesel]
     equipment: [cng, mild-hybrid]
     years: { from: 1999, to: null }
@@ -165,6 +168,7 @@ models:
     years: { from: 2016, to: 2022 }
   - id: maruti-suzuki-ignis
     name: Ignis
+    aliases: [इग्निस]
     fuels: [petrol, diesel]
     years: { from: 2017, to: 2026 }
   - id: maruti-suzuki-xl6
@@ -180,6 +184,7 @@ models:
     years: { from: 2019, to: null }
   - id: maruti-suzuki-brezza
     name: Brezza
+    aliases: [ब्रेज़ा]
     fuels: [petrol]
     equipment: [cng, mild-hybrid]
     years: { from: 2022, to: null }
@@ -191,7 +196,7 @@ models:
         source: https://github.com/shubhh00/DashLens/blob/3affad5b798e44c806ec377b0a0c1d3d3b02d8bf/server/cache/maruti_brezza.json
   - id: maruti-suzuki-grand-vitara
     name: Grand Vitara
-    aliases: [Grand Vitara XL-7]
+    aliases: [Grand Vitara XL-7, ग्रैंड विटारा]
     fuels: [petrol]
     equipment: [cng, hybrid, mild-hybrid]
     years: { from: 2003, to: null }
@@ -200,11 +205,13 @@ models:
         source: https://github.com/shubhh00/DashLens/blob/3affad5b798e44c806ec377b0a0c1d3d3b02d8bf/server/cache/maruti_grandvitara.json
   - id: maruti-suzuki-fronx
     name: Fronx
+    aliases: [फ्रॉन्क्स]
     fuels: [petrol]
     equipment: [cng, mild-hybrid]
     years: { from: 2023, to: null }
   - id: maruti-suzuki-jimny
     name: Jimny
+    aliases: [जिम्नी]
     fuels: [petrol]
     years: { from: 2023, to: null }
   - id: maruti-suzuki-invicto

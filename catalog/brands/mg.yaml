@@ -13,6 +13,7 @@ manualPortalUrl: null
 models:
   - id: mg-hector
     name: Hector
+    aliases: [हेक्टर]
     fuels: [petrol, diesel]
     equipment: [mild-hybrid]
     years: { from: 2019, to: null }

@@ -45,6 +45,7 @@ models:
     years: { from: 2019, to: 2023 }
   - id: nissan-magnite
     name: Magnite
+    aliases: [मैग्नाइट]
     fuels: [petrol]
     years: { from: 2020, to: null }
   - id: nissan-gravite

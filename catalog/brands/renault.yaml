@@ -28,6 +28,7 @@ models:
     years: { from: 2012, to: 2017 }
   - id: renault-duster
     name: Duster
+    aliases: [डस्टर]
     fuels: [petrol, diesel]
     equipment: [hybrid]
     years: { from: 2012, to: null }
@@ -37,7 +38,7 @@ models:
     years: { from: 2015, to: 2020 }
   - id: renault-kwid
     name: Kwid
-    aliases: [Kwid Climber]
+    aliases: [Kwid Climber, क्विड]
     fuels: [petrol]
     years: { from: 2015, to: null }
   - id: renault-captur
@@ -46,6 +47,7 @@ models:
     years: { from: 2017, to: 2020 }
   - id: renault-triber
     name: Triber
+    aliases: [ट्राइबर]
     fuels: [petrol]
     years: { from: 2019, to: null }
   - id: renault-kiger

@@ -20,13 +20,13 @@ models:
     years: { from: 1994, to: 2019 }
   - id: tata-indica
     name: Indica
-    aliases: [Indica V2, Indica eV2, Indica Xeta]
+    aliases: [Indica V2, Indica eV2, Indica Xeta, इंडिका]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 1998, to: 2018 }
   - id: tata-safari
     name: Safari
-    aliases: [Safari Dicor]
+    aliases: [Safari Dicor, सफ़ारी]
     fuels: [petrol, diesel]
     years: { from: 1998, to: null }
   - id: tata-indigo
@@ -52,7 +52,7 @@ models:
     years: { from: 2009, to: 2015 }
   - id: tata-nano
     name: Nano
-    aliases: [GenX Nano, Nano Twist]
+    aliases: [GenX Nano, Nano Twist, नैनो]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 2009, to: 2018 }
@@ -84,7 +84,7 @@ models:
     years: { from: 2015, to: 2019 }
   - id: tata-tiago
     name: Tiago
-    aliases: [Tiago NRG, Tiago JTP, Tiago iCNG]
+    aliases: [Tiago NRG, Tiago JTP, Tiago iCNG, टियागो]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2016, to: null }
@@ -94,18 +94,19 @@ models:
     years: { from: 2017, to: 2020 }
   - id: tata-tigor
     name: Tigor
-    aliases: [Tigor JTP, Tigor iCNG]
+    aliases: [Tigor JTP, Tigor iCNG, टिगोर]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2017, to: null }
   - id: tata-nexon
     name: Nexon
-    aliases: [Nexon iCNG]
+    aliases: [Nexon iCNG, नेक्सन]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2017, to: null }
   - id: tata-harrier
     name: Harrier
+    aliases: [हैरियर]
     fuels: [petrol, diesel]
     years: { from: 2019, to: null }
   - id: tata-tigor-ev
@@ -118,13 +119,13 @@ models:
         source: https://github.com/voltu-energy/india-ev-battery-warranty/blob/361e025fc26532e0344cb423c589e67489fa0b3e/data/sources.csv
   - id: tata-altroz
     name: Altroz
-    aliases: [Altroz Racer, Altroz iCNG]
+    aliases: [Altroz Racer, Altroz iCNG, अल्ट्रोज़]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2020, to: null }
   - id: tata-nexon-ev
     name: Nexon EV
-    aliases: [Nexon.ev, Nexon EV Max, Nexon EV Prime]
+    aliases: [Nexon.ev, Nexon EV Max, Nexon EV Prime, नेक्सन ईवी]
     fuels: [ev]
     years: { from: 2020, to: null }
     manualLinks:
@@ -132,13 +133,13 @@ models:
         source: https://github.com/voltu-energy/india-ev-battery-warranty/blob/361e025fc26532e0344cb423c589e67489fa0b3e/data/sources.csv
   - id: tata-punch
     name: Punch
-    aliases: [Punch iCNG]
+    aliases: [Punch iCNG, पंच]
     fuels: [petrol]
     equipment: [cng]
     years: { from: 2021, to: null }
   - id: tata-tiago-ev
     name: Tiago EV
-    aliases: [Tiago.ev]
+    aliases: [Tiago.ev, टियागो ईवी]
     fuels: [ev]
     years: { from: 2022, to: null }
     manualLinks:
@@ -146,7 +147,7 @@ models:
         source: https://github.com/voltu-energy/india-ev-battery-warranty/blob/361e025fc26532e0344cb423c589e67489fa0b3e/data/sources.csv
   - id: tata-punch-ev
     name: Punch EV
-    aliases: [Punch.ev]
+    aliases: [Punch.ev, पंच ईवी]
     fuels: [ev]
     years: { from: 2024, to: null }
     manualLinks:

@@ -33,6 +33,7 @@ models:
     years: { from: 2004, to: 2020 }
   - id: toyota-innova
     name: Innova
+    aliases: [इनोवा]
     fuels: [petrol, diesel]
     equipment: [cng]
     years: { from: 2005, to: 2016 }
@@ -44,7 +45,7 @@ models:
     years: { from: 2008, to: 2020 }
   - id: toyota-fortuner
     name: Fortuner
-    aliases: [Legender, Fortuner Legender]
+    aliases: [Legender, Fortuner Legender, फ़ॉर्च्यूनर]
     fuels: [petrol, diesel]
     equipment: [mild-hybrid]
     years: { from: 2009, to: null }
@@ -74,7 +75,7 @@ models:
     years: { from: 2014, to: 2020 }
   - id: toyota-innova-crysta
     name: Innova Crysta
-    aliases: [Crysta]
+    aliases: [Crysta, इनोवा क्रिस्टा]
     fuels: [petrol, diesel]
     years: { from: 2016, to: null }
   - id: toyota-yaris
@@ -108,7 +109,7 @@ models:
     years: { from: 2022, to: null }
   - id: toyota-innova-hycross
     name: Innova Hycross
-    aliases: [Hycross]
+    aliases: [Hycross, इनोवा हाईक्रॉस]
     fuels: [petrol]
     equipment: [hybrid]
     years: { from: 2022, to: null }

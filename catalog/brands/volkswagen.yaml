@@ -30,7 +30,7 @@ models:
     years: { from: 2009, to: 2014 }
   - id: volkswagen-polo
     name: Polo
-    aliases: [Polo GT, Cross Polo, Polo GTI]
+    aliases: [Polo GT, Cross Polo, Polo GTI, पोलो]
     fuels: [petrol, diesel]
     years: { from: 2010, to: 2022 }
   - id: volkswagen-vento

@@ -162,6 +162,8 @@ keywords:
       wrong fuel,
       rat cut wires,
       PUC failed,
+      after filling petrol,
+      after E20 fuel,
     ]
   hindi:
     [

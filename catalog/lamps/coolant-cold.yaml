@@ -39,8 +39,8 @@ states:
     color: blue
     flashing: true
     name:
-      en: Temperature fault
-      hi: टेंपरेचर में गड़बड़
+      en: Sensor fault
+      hi: सेंसर में गड़बड़
     badge:
       en: not clearing
       hi: बुझती नहीं

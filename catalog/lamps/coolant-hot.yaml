@@ -142,4 +142,5 @@ keywords:
       pani ubal,
       pankha nahi chal,
       sui H par,
+      over heeting,
     ]

@@ -11,6 +11,8 @@ test.each([
   ['xuv 700', 'mahindra-xuv700'],
   ['i 20', 'hyundai-i20'],
   ['nexon ev', 'tata-nexon-ev'],
+  ['breza', 'maruti-suzuki-brezza'],
+  ['स्विफ्ट', 'maruti-suzuki-swift'],
   ['citroen', 'citroen'],
   ['टाटा', 'tata'],
 ])('"%s" finds %s first', (query, expectedId) => {

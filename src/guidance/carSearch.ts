@@ -1,6 +1,10 @@
+import MiniSearch from 'minisearch';
+
 import type { Brand, Model } from '../types/vehicle';
 import { memoize } from '../utils/memoize';
 import { convertToLatinDigits } from '../utils/text';
+
+const MAX_TYPO_SHARE = 0.25;
 
 /** Splits into lower-case words without accents, Devanagari nuktas or punctuation. */
 function splitCarName(text: string): string[] {
@@ -59,18 +63,28 @@ function searchModels(models: Model[], brands: Brand[], query: string): Model[] 
     .map(({ model }) => model);
 }
 
+function searchWithTypos(records: (Brand | Model)[], query: string): (Brand | Model)[] {
+  const queryKey = splitCarName(query).join('');
+  const candidates = records.filter((record) => getNameKeys(record)[0][0] === queryKey[0]);
+  const miniSearch = new MiniSearch({ fields: ['name'] });
+  miniSearch.addAll(candidates.map(({ name }, id) => ({ id, name })));
+  return miniSearch.search(queryKey, { fuzzy: MAX_TYPO_SHARE }).map(({ id }) => candidates[id]);
+}
+
 /** Returns the picker's rows: the models of `brand`, or with no brand, brands and then models. */
 export function searchCars(
   { brands, models }: { brands: Brand[]; models: Model[] },
   brand: Brand | null,
   query: string,
 ): (Brand | Model)[] {
-  const isBlank = query.trim() === '';
-  if (brand) {
-    const brandModels = models.filter(({ brandId }) => brandId === brand.id);
-    return isBlank ? brandModels : searchModels(brandModels, [brand], query);
+  const candidates = brand ? models.filter(({ brandId }) => brandId === brand.id) : models;
+  if (query.trim() === '') {
+    return brand ? candidates : brands;
   }
-  return isBlank
-    ? brands
-    : [...searchBrands(brands, query), ...searchModels(models, brands, query)];
+  const brandCandidates = brand ? [] : brands;
+  const matches = [
+    ...searchBrands(brandCandidates, query),
+    ...searchModels(candidates, brands, query),
+  ];
+  return matches.length > 0 ? matches : searchWithTypos([...brandCandidates, ...candidates], query);
 }

@@ -25,6 +25,14 @@ test('a severity chip filters the tiles', async () => {
   expect(getTileIds()).not.toContain('oil-pressure');
 });
 
+test('matches hidden by a chip can be shown', async () => {
+  await renderApp('/lights?fuel=petrol');
+  await pressButton('Info');
+  await typeText('Search warning lights', 'genie lamp');
+  await pressButton('Show the matches');
+  expect(getTileIds()).toContain('oil-pressure');
+});
+
 test('a search with no results offers the full grid', async () => {
   await renderApp('/lights?fuel=petrol');
   await typeText('Search warning lights', 'asdfgh');

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { HelplineList } from '../components/nearby/HelplineList';
 import { LookupControls } from '../components/nearby/LookupControls';
@@ -14,6 +15,7 @@ import { useNearbyLookup } from '../hooks/useNearbyLookup';
 import { useRouteVehicle } from '../hooks/useRouteVehicle';
 import { formatModelName } from '../i18n/formatters';
 import { getBrand } from '../services/catalog';
+import { SPACE } from '../theme/metrics';
 
 /** Needs no valid vehicle: the national numbers and garages serve any car. */
 export function NearbyHelpPage(): ReactNode {
@@ -24,9 +26,21 @@ export function NearbyHelpPage(): ReactNode {
   const isOffline = useIsOffline();
   const lookup = useNearbyLookup({ brand, fuelType, radiusKm });
   const { state } = lookup;
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** The city form fills a small screen, so its results would appear out of sight. */
+  function scrollToTextResults({ nativeEvent }: LayoutChangeEvent): void {
+    if (lookup.isTextSearch) {
+      scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - SPACE.sm, animated: false });
+    }
+  }
 
   return (
-    <ScreenFrame title={nearby.title} subtitle={model ? formatModelName(model) : undefined}>
+    <ScreenFrame
+      scrollRef={scrollRef}
+      title={nearby.title}
+      subtitle={model ? formatModelName(model) : undefined}
+    >
       <HelplineList brand={brand} />
       {isModelUnknown && <Notice glyph="help-circle-outline">{errors.modelTitle}</Notice>}
       {brand?.serviceLocatorUrl && (
@@ -52,15 +66,17 @@ export function NearbyHelpPage(): ReactNode {
         {state.status === 'failed' && (
           <ActionButton variant="outlined" label={common.retry} onPress={lookup.retrySearch} />
         )}
-        {state.status === 'found' && (
+      </Section>
+      {state.status === 'found' && (
+        <View onLayout={scrollToTextResults} style={{ gap: SPACE.sm }}>
           <PlaceResults
             result={state.result}
             position={state.position}
             requestedRadiusKm={radiusKm}
             isOffline={isOffline}
           />
-        )}
-      </Section>
+        </View>
+      )}
     </ScreenFrame>
   );
 }

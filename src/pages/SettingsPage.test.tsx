@@ -1,5 +1,6 @@
 import { useLocales } from 'expo-localization';
 import { screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { pressButton, pressElement, readStoredRecords, renderApp } from '../../test/renderApp';
 import { createNumberedCars } from '../../test/storedData';
@@ -15,10 +16,14 @@ test.each([
   expect(await readStoredRecords('settings')).toMatchObject([expected]);
 });
 
-test('Large text is 1.25 times normal', async () => {
+test.each([
+  [1, 20],
+  [2, 40],
+])('at a system font scale of %i, Large body text is %i px', async (fontScale, fontSize) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
   await renderApp('/settings');
   await pressElement(screen.getByRole('radio', { name: 'Large' }));
-  expect(screen.getByText('Text size')).toHaveStyle({ fontSize: 20 });
+  expect(screen.getByText('Text size')).toHaveStyle({ fontSize });
 });
 
 test("the language follows the phone's until one is chosen", async () => {

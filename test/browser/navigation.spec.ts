@@ -35,6 +35,17 @@ test('a double tap on a tile opens one detail', async ({ page }) => {
   await expect(page.getByTestId('verdict')).toHaveCount(1);
 });
 
+test('the second tap of a double tap does not change the verdict', async ({ page }) => {
+  await page.clock.install();
+  await page.goto(`/lights?${NEXON}`);
+  await page.getByTestId('tile-brake-system').waitFor();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.getByTestId('tile-brake-system').click();
+  await page.getByRole('radio', { name: 'handbrake on' }).click({ force: true });
+  await page.clock.resume();
+  await expect(page.getByTestId('verdict')).toContainText('Stop safely now');
+});
+
 test("answering a lamp's question updates the URL", async ({ page }) => {
   await page.goto(`/lights/check-engine?${NEXON}`);
   await page.getByRole('radio', { name: 'Flashing' }).click();

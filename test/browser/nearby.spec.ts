@@ -13,3 +13,10 @@ for (const [text, expectedCity] of [
     await expect(page.getByTestId('place').first()).toContainText(expectedCity);
   });
 }
+
+test('the results of a city search scroll into view', async ({ page }) => {
+  await page.goto('/help?model=tata-nexon-ev&fuel=ev');
+  await page.getByLabel('City or PIN code').fill('Pune');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('place').first()).toBeInViewport();
+});

@@ -57,6 +57,7 @@ export function CarPickerScreen({ title, initialBrand, onSelect, onCancel }: Pro
 
   return (
     <ScreenFrame
+      key={brand?.id}
       hasOwnScrolling
       title={title}
       subtitle={brand ? picker.chooseModel(brand.name) : picker.chooseBrand}
@@ -68,7 +69,6 @@ export function CarPickerScreen({ title, initialBrand, onSelect, onCancel }: Pro
         onChangeText={setQuery}
       />
       <LongList
-        key={brand?.id}
         filterKey={query}
         data={searchCars(getVehicleCatalog(), brand, query)}
         renderItem={renderRow}

@@ -9,7 +9,7 @@ import { StatusText } from '../ui/StatusText';
 import { GridShortcuts } from './GridShortcuts';
 import { LampGrid } from './LampGrid';
 import { LampSearchField } from './LampSearchField';
-import { NoLampResults } from './NoLampResults';
+import { HiddenLampResults, NoLampResults } from './NoLampResults';
 import { SeverityChips } from './SeverityChips';
 import { createTile, isEmergencyTile, openTile, type Tile } from './tile';
 
@@ -44,7 +44,13 @@ export const LampFinder = memo(function LampFinder({ guide }: GuideProps): React
         isRanked={matches !== null}
         filterKey={`${severity} ${query}`}
         onTilePress={handleTilePress}
-        emptyState={<NoLampResults onShowAll={clearFilters} />}
+        emptyState={
+          matches?.length ? (
+            <HiddenLampResults onShowMatches={() => setSeverity(null)} />
+          ) : (
+            <NoLampResults onShowAll={clearFilters} />
+          )
+        }
         header={
           <>
             <SeverityChips selectedSeverity={severity} onSelect={setSeverity} />

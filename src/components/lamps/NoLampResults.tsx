@@ -12,3 +12,13 @@ export function NoLampResults({ onShowAll }: { onShowAll: () => void }): ReactNo
     </EmptyState>
   );
 }
+
+/** Shown when a search has matches but the severity chip hides all of them. */
+export function HiddenLampResults({ onShowMatches }: { onShowMatches: () => void }): ReactNode {
+  const { grid } = useDisplay().strings;
+  return (
+    <EmptyState glyph="funnel-outline" title={grid.hiddenTitle} body={grid.hiddenBody}>
+      <ActionButton label={grid.showMatches} onPress={onShowMatches} />
+    </EmptyState>
+  );
+}

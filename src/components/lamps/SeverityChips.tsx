@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     marginVertical: 0,
     marginLeft: SPACE.xs,
+    marginRight: SPACE.sm,
     fontWeight: '700',
     textAlign: 'center',
   },

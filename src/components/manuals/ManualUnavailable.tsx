@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { ActionButton } from '../ui/ActionButton';
 import { EmptyState } from '../ui/EmptyState';
-import { ScrollContent } from '../ui/ScreenFrame';
+import { ScrollContent } from '../ui/ScrollContent';
 
 export function ManualUnavailable({ onRetry }: { onRetry: () => void }): ReactNode {
   const { common, manual } = useDisplay().strings;

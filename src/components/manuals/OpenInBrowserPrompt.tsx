@@ -4,7 +4,7 @@ import { useDisplay } from '../../contexts/DisplayContext';
 import { useShowToast } from '../../contexts/ToastContext';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { EmptyState } from '../ui/EmptyState';
-import { ScrollContent } from '../ui/ScreenFrame';
+import { ScrollContent } from '../ui/ScrollContent';
 import { ManualUnavailable } from './ManualUnavailable';
 
 export function OpenInBrowserPrompt(): ReactNode {

@@ -23,11 +23,9 @@ export function OpenManualButton({ model, year, iconId }: Props): ReactNode {
   }
   return (
     <>
-      {link.note && (
-        <AppText size="small" isSecondary>
-          {strings.manual.linkNote(link.note[language])}
-        </AppText>
-      )}
+      <AppText size="small" isSecondary>
+        {strings.manual.linkNote(link.note?.[language] ?? strings.manual.unknownEdition)}
+      </AppText>
       <ActionButton
         variant="outlined"
         glyph="book-outline"

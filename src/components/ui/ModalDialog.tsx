@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { BACKDROP_COLOR } from '../../theme/palette';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ToastHost } from './ToastHost';
 
 interface Props {
@@ -56,6 +57,7 @@ export function ModalDialog({ title, onDismiss, children }: Props): ReactNode {
             style={StyleSheet.absoluteFill}
           />
         </View>
+        <DoubleTapGuard />
       </ToastHost>
     </Modal>
   );

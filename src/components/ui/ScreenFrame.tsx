@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import type { ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDisplay } from '../../contexts/DisplayContext';
@@ -8,7 +9,9 @@ import { useDocumentMetadata } from '../../hooks/useDocumentMetadata';
 import { goBack } from '../../services/navigation';
 import { MAX_BAR_TEXT_SCALE, MAX_CONTENT_WIDTH, SPACE } from '../../theme/metrics';
 import { MaxTextScale } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { GlyphButton } from './GlyphButton';
+import { ScrollContent } from './ScrollContent';
 import { TopBar, type TopBarProps } from './TopBar';
 
 interface Props extends TopBarProps {
@@ -18,6 +21,7 @@ interface Props extends TopBarProps {
   footer?: ReactNode;
   /** Set when `children` is a list or web view that scrolls itself. */
   hasOwnScrolling?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -25,6 +29,7 @@ export function ScreenFrame({
   onBack,
   footer,
   hasOwnScrolling = false,
+  scrollRef,
   children,
   ...topBarProps
 }: Props): ReactNode {
@@ -56,7 +61,7 @@ export function ScreenFrame({
       <View
         style={[styles.fill, styles.column, sideInsets, !footer && { marginBottom: insets.bottom }]}
       >
-        {hasOwnScrolling ? children : <ScrollContent>{children}</ScrollContent>}
+        {hasOwnScrolling ? children : <ScrollContent ref={scrollRef}>{children}</ScrollContent>}
       </View>
       {footer && (
         <MaxTextScale value={MAX_BAR_TEXT_SCALE}>
@@ -65,20 +70,14 @@ export function ScreenFrame({
           </View>
         </MaxTextScale>
       )}
+      <ScreenTapGuard />
     </KeyboardAvoidingView>
   );
 }
 
-export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
-  );
+/** A separate component, so that a focus change does not render the whole frame again. */
+function ScreenTapGuard(): ReactNode {
+  return useIsFocused() && <DoubleTapGuard />;
 }
 
 const styles = StyleSheet.create({
@@ -87,5 +86,4 @@ const styles = StyleSheet.create({
   topBar: { borderBottomWidth: 1 },
   bottomBar: { borderTopWidth: 1 },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-  content: { gap: SPACE.md, padding: SPACE.md, paddingTop: 12 },
 });

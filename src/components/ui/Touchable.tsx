@@ -10,6 +10,7 @@ import {
 
 import { useLinkProps } from '../../hooks/useLinkProps';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { recordPress } from './DoubleTapGuard';
 
 /** A control either runs a callback or opens an external URL. */
 export type PressTarget =
@@ -35,11 +36,18 @@ function getSpaceKeyProps({ role, onPress }: Props): object | null {
 
 /** The base of every control: a minimum touch size and visible press feedback. */
 export function Touchable(props: Props): ReactNode {
-  const { url, style, ...pressableProps } = props;
+  const { url, style, onPress, ...pressableProps } = props;
   const linkProps = useLinkProps(url);
+
+  function handlePress(): void {
+    recordPress();
+    onPress?.();
+  }
+
   return (
     <Pressable
       role="button"
+      onPress={handlePress}
       {...pressableProps}
       {...linkProps}
       {...getSpaceKeyProps(props)}

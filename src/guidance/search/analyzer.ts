@@ -12,7 +12,7 @@ export interface ParsedQuery {
   colors: LitColor[];
   /** The words that identify a lamp: all but stop words, colors and state words. */
   words: string[];
-  /** The terms of every word that is not a stop word. */
+  /** The terms of every word that is not a stop word or a color. */
   terms: string[];
 }
 
@@ -30,6 +30,10 @@ export function createAnalyzer({ stopWords, synonyms }: SearchVocabulary): Analy
     return headWords.get(word) ?? word;
   }
 
+  function isInGroup(word: string, groupNames: readonly string[]): boolean {
+    return groupNames.includes(getHeadWord(word));
+  }
+
   function getTerm(word: string): string {
     return stemWord(getHeadWord(word));
   }
@@ -37,12 +41,11 @@ export function createAnalyzer({ stopWords, synonyms }: SearchVocabulary): Analy
   function parseQuery(query: string): ParsedQuery {
     const allWords = splitIntoWords(query.slice(0, MAX_INPUT_LENGTH));
     const words = allWords.filter((word) => !stopWordSet.has(word));
-    const modifiers = [...LIT_COLORS, ...STATE_WORDS];
     return {
       isEmpty: query.trim() === '' || (allWords.length > 0 && words.length === 0),
       colors: LIT_COLORS.filter((color) => words.map(getHeadWord).includes(color)),
-      words: words.filter((word) => !modifiers.includes(getHeadWord(word))),
-      terms: words.map(getTerm),
+      words: words.filter((word) => !isInGroup(word, [...LIT_COLORS, ...STATE_WORDS])),
+      terms: words.filter((word) => !isInGroup(word, LIT_COLORS)).map(getTerm),
     };
   }
 

@@ -21,12 +21,19 @@ function matchPhrase(
 ): ScoredDocument[] {
   // Words hold letters and digits only, so they need no escaping. Spaces are optional, so that
   // "hand brake" and "handbrake" both resolve to the catalog's first spelling.
-  const pattern = new RegExp(`(?:^|[ |])(${[...words.join('')].join(' ?')})(?:$|[ |])`);
-  const containingDocuments = documents.filter(({ text }) => pattern.test(text));
-  const catalogSpelling = pattern.exec(containingDocuments[0]?.text ?? '')?.[1];
-  return catalogSpelling
-    ? scoreDocuments(index, containingDocuments, catalogSpelling.split(' '))
-    : [];
+  const phrasePattern = `(?:^|[ |])(${[...words.join('')].join(' ?')})`;
+  const atWordStart = new RegExp(phrasePattern);
+  const asWholeWords = new RegExp(`${phrasePattern}(?:$|[ |])`);
+  const containingDocuments = documents.filter(({ text }) => atWordStart.test(text));
+  const catalogSpelling = containingDocuments
+    .map(({ text }) => asWholeWords.exec(text)?.[1])
+    .find(Boolean);
+  if (!catalogSpelling) {
+    return [];
+  }
+  return scoreDocuments(index, containingDocuments, catalogSpelling.split(' ')).filter(
+    ({ score }) => score > 0,
+  );
 }
 
 function matchWords(

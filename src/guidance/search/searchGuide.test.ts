@@ -38,6 +38,7 @@ test.each([
   ['  CHECK   Engine!! ', 'check engine'],
   ['check engine light aa raha hai', 'check engine'],
   ['creta check engine on the meter', 'check engine'],
+  ['hand brake', 'handbrake'],
   ['seat-belt', 'seatbelt'],
   ['head light', 'headlight'],
   ['a.b.s', 'abs'],
@@ -62,6 +63,13 @@ test.each([
 
 test('between equal matches the more urgent state is first', () => {
   expect(findIds('check engine').slice(0, 2)).toEqual(['check-engine-flashing', 'check-engine']);
+});
+
+test.each([
+  ['temperature', 'coolant-hot'],
+  ['yellow', 'check-engine-flashing'],
+])('"%s" puts the Stop %s first', (query, expectedId) => {
+  expect(findIds(query)[0]).toBe(expectedId);
 });
 
 test('a mild state is listed with its worse state', () => {

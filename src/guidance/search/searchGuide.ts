@@ -7,6 +7,8 @@ import type { SearchIndex } from './searchIndex';
 
 /** Lets a close second lamp come before the less likely states of the first. */
 const SECONDARY_STATE_WEIGHT = 0.75;
+/** Puts a lamp that always means Stop ahead of a milder lamp that matches about as well. */
+const STOP_LAMP_WEIGHT = 1.12;
 
 export type SearchMatch = WarningIcon | Emergency;
 
@@ -19,8 +21,10 @@ interface RankedMatch {
 /** Counts the ways in which `query` singles out this state: by a state keyword, and by color. */
 function scoreState(index: SearchIndex, icon: WarningIcon, query: ParsedQuery): number {
   const phrases = index.documents.get(icon.lampId)?.stateKeywords[icon.id] ?? [];
+  // Adjacent terms are also joined, so that "hand brake" matches the keyword "handbrake".
+  const queryTerms = query.terms.flatMap((term, i) => [term, term + (query.terms[i + 1] ?? '')]);
   const hasKeyword = phrases.some((phrase) =>
-    phrase.split(' ').every((word) => query.terms.includes(index.analyzer.getTerm(word))),
+    phrase.split(' ').every((word) => queryTerms.includes(index.analyzer.getTerm(word))),
   );
   return Number(hasKeyword) + Number(query.colors.includes(icon.litColor));
 }
@@ -33,11 +37,13 @@ function rankStates(
   query: ParsedQuery,
 ): RankedMatch[] {
   const stateScores = states.map((icon) => scoreState(index, icon, query));
+  const isStopLamp = states.every(({ severity }) => severity === 'stop');
+  const lampWeight = isStopLamp ? STOP_LAMP_WEIGHT : 1;
   const bestIndex = stateScores.indexOf(Math.max(...stateScores));
   return states.map((icon, stateIndex) => {
     const isPrimary =
       stateIndex === bestIndex || icon.id === icon.lampId || icon.severity === 'stop';
-    const score = lampScore * (isPrimary ? 1 : SECONDARY_STATE_WEIGHT);
+    const score = lampScore * lampWeight * (isPrimary ? 1 : SECONDARY_STATE_WEIGHT);
     return { match: icon, score, stateScore: stateScores[stateIndex] };
   });
 }

@@ -33,7 +33,8 @@ export function searchTerm(
   isBeingTyped: boolean,
 ): SearchResult[] {
   if (knownTerms.has(term)) {
-    return miniSearch.search(term, { prefix: isBeingTyped });
+    // A short word such as "eng" may be both a keyword and the start of another.
+    return miniSearch.search(term, { prefix: isBeingTyped && term.length < MIN_PREFIX_LENGTH });
   }
   const looseOptions = getLooseOptions(term, isBeingTyped);
   const synonymTerms = synonymSearch.search(term, looseOptions).map(({ id }) => id);

@@ -4,6 +4,7 @@ type Rewrite = [pattern: RegExp, replacement: string];
 
 /** Typed imitations of a symbol become words; any other punctuation is a separator. */
 const SYMBOL_REWRITES: Rewrite[] = [
+  [/\b([a-z])[. ]([a-z])[. ]([a-z])\b/g, '$1$2$3'],
   [/[(\\|]\s*_+\s*!\s*_+\s*[)/|]/g, ' exclamation horseshoe '],
   [/[([{]\s*!+\s*[)\]}]/g, ' exclamation brackets '],
   [/[([{]\s*([apih])\s*[)\]}]/g, ' letter$1 brackets '],
@@ -13,8 +14,8 @@ const SYMBOL_REWRITES: Rewrite[] = [
   [/\b(with|and|aur|red|yellow|amber|orange|circle|triangle)\s+!/g, '$1 exclamation '],
   // "A" is a letter on the symbol only in these phrases; elsewhere it is the article.
   [/\b(?:letter|capital|alphabet)\s+([apih])\b/g, 'letter$1'],
-  [/^([aih])(?= light$|$)/g, 'letter$1'],
-  [/\b(red|green|yellow|amber|orange|white) ([aih])\b/g, '$1 letter$2'],
+  [/^([acih])(?= light$|$)/g, 'letter$1'],
+  [/\b(red|green|yellow|amber|orange|white) ([acih])\b/g, '$1 letter$2'],
   [
     /\b([aih])(?=\s+(?:in|inside|with|off|symbol|sign|likha|wal[aie])\b|\s+(?:लिखा|वाल))/g,
     'letter$1',
@@ -25,6 +26,8 @@ const SYMBOL_REWRITES: Rewrite[] = [
 const ENGLISH_REWRITES: Rewrite[] = [
   // "Headlight" must equal "head light", whose second word is a stop word.
   [/([a-z]{3})(light|lamp)s?\b/g, '$1 $2'],
+  // Keeps "blue" from being read as a color.
+  [/\badd?[ -]?blue?\b/g, 'adblue'],
   [/\b(?:won|can|don|doesn|didn|isn)['’]?t\b|\bcannot\b/g, 'not'],
   [/['’]s\b/g, ''],
 ];
