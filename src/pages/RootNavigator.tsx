@@ -6,12 +6,15 @@ import { Keyboard, View } from 'react-native';
 
 import { ToastHost } from '../components/ui/ToastHost';
 import { useDisplay } from '../contexts/DisplayContext';
+import { useKeyedInitialHistoryEntry } from '../hooks/useKeyedInitialHistoryEntry';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { CrashPage } from './CrashPage';
 
 export function RootNavigator(): ReactNode {
   const { palette } = useDisplay();
   const isMotionReduced = useReducedMotion();
+  useKeyedInitialHistoryEntry();
+
   useEffect(() => {
     hideSplashScreen();
   }, []);

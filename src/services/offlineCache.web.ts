@@ -4,11 +4,7 @@ export function enableOfflineCache(): void {
     return;
   }
   window.addEventListener('load', () => {
-    // `update` fetches a new release. It rejects when offline, as `register` does when site data
-    // is blocked, and the running app needs neither.
-    navigator.serviceWorker
-      .register('/sw.js')
-      .then((registration) => registration.update())
-      .catch(() => undefined);
+    // Registration is refused when site data is blocked; the app then works online only.
+    navigator.serviceWorker.register('/sw.js').catch(() => undefined);
   });
 }

@@ -27,7 +27,7 @@ test('3. Fuel filtering', async ({ page }) => {
   await openWithStorage(page, '/', createStoredCars({ modelId: 'tata-nexon-ev', fuelType: 'ev' }));
   await page.getByTestId('car-card').click();
   await expect(page.getByTestId('tile-ev-battery-fault')).toBeVisible();
-  // The list is virtualized, so absence is checked in a search that would rank the icon first.
+  // Not every tile is mounted, so absence is checked in a search that would rank the icon first.
   await page.getByTestId('search').fill('oil pressure');
   await expect(page.getByTestId('tile-ev-battery-fault')).toBeHidden();
   await expect(page.getByTestId('tile-oil-pressure')).toBeHidden();

@@ -24,6 +24,10 @@ interface Props {
   emptyState: ReactElement;
 }
 
+function getRowKey(row: GridRow): string {
+  return row.key;
+}
+
 function getRowType(row: GridRow): string {
   return row.type;
 }
@@ -71,6 +75,7 @@ export function LampGrid({
       data={rows}
       filterKey={filterKey}
       initialRowCount={isRanked ? INITIAL_ROW_COUNTS.ranked : INITIAL_ROW_COUNTS.grouped}
+      keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}
       ListHeaderComponent={header}

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
   label: {
     flexGrow: 1,
     marginVertical: 0,
-    marginLeft: SPACE.xs,
+    marginLeft: SPACE.sm,
     marginRight: SPACE.sm,
     fontWeight: '700',
     textAlign: 'center',

@@ -1,41 +1,79 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { Fragment, startTransition, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Dimensions, ScrollView } from 'react-native';
 
-import { useIsSettled } from '../../hooks/useIsSettled';
+import { scheduleAfterFrame } from '../../utils/scheduling';
 import { OVERDRAW_DELAY_MS, SCROLL_VIEW_PROPS, type LongListProps } from './longListProps';
 
-/** Uses FlatList: FlashList recycles rows out of DOM order, so the Tab key skips most of them. */
+/** Rows are added until this many screen heights of them lie below the scroll position. */
+const RENDER_AHEAD_SCREEN_COUNT = 3;
+
+/**
+ * Adds rows as the user scrolls and never recycles them. On the web, FlashList's recycling breaks
+ * Tab order, and FlatList adds rows in idle callbacks, which Chromium can postpone indefinitely.
+ */
 export function LongList<T>({
   data,
+  renderItem,
+  keyExtractor,
   filterKey = '',
   initialRowCount = 10,
-  getItemType,
-  ...listProps
+  ListHeaderComponent,
+  ListEmptyComponent,
+  ListFooterComponent,
 }: LongListProps<T>): ReactNode {
-  const listRef = useRef<FlatList<T>>(null);
-  const scrollOffset = useRef(0);
-  const isSettled = useIsSettled(filterKey, OVERDRAW_DELAY_MS);
+  const scrollRef = useRef<ScrollView>(null);
+  const [rendered, setRendered] = useState({ filterKey, rowCount: initialRowCount });
+  if (rendered.filterKey !== filterKey) {
+    setRendered({ filterKey, rowCount: initialRowCount });
+  }
+  const { rowCount } = rendered;
+  const hasMoreRows = rowCount < data.length;
+  const hasScrolled = useRef(false);
+
+  function addRowsIfNeeded(): void {
+    const element: HTMLElement | undefined = scrollRef.current?.getScrollableNode();
+    // A list on a covered screen has no height.
+    if (!hasMoreRows || !element?.scrollHeight) {
+      return;
+    }
+    const renderAheadHeight = RENDER_AHEAD_SCREEN_COUNT * Dimensions.get('window').height;
+    if (element.scrollHeight - element.scrollTop < renderAheadHeight) {
+      startTransition(() => setRendered({ filterKey, rowCount: rowCount + initialRowCount }));
+    }
+  }
+
+  function handleScroll(): void {
+    hasScrolled.current = true;
+    addRowsIfNeeded();
+  }
+
+  useEffect(() =>
+    scheduleAfterFrame(addRowsIfNeeded, rowCount === initialRowCount ? OVERDRAW_DELAY_MS : 0),
+  );
 
   useEffect(() => {
-    // Scrolling forces a layout, so it is skipped when the list is already at the top.
-    if (scrollOffset.current > 0) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    // `scrollTo` forces a layout, so it is skipped while the list is still at the top.
+    if (hasScrolled.current) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
   }, [filterKey]);
 
   return (
-    <FlatList
-      ref={listRef}
+    <ScrollView
+      ref={scrollRef}
       tabIndex={0}
-      data={isSettled ? data : data.slice(0, initialRowCount)}
-      initialNumToRender={initialRowCount}
-      maxToRenderPerBatch={Math.ceil(initialRowCount / 2)}
-      windowSize={3}
-      onScroll={({ nativeEvent }) => {
-        scrollOffset.current = nativeEvent.contentOffset.y;
-      }}
+      scrollEventThrottle={50}
+      onScroll={handleScroll}
       {...SCROLL_VIEW_PROPS}
-      {...listProps}
-    />
+    >
+      {ListHeaderComponent}
+      {data.length === 0 && ListEmptyComponent}
+      {data.slice(0, rowCount).map((item, index) => (
+        <Fragment key={keyExtractor?.(item, index) ?? index}>
+          {renderItem({ item, index })}
+        </Fragment>
+      ))}
+      {!hasMoreRows && ListFooterComponent}
+    </ScrollView>
   );
 }
