@@ -7,7 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// The app's one icon font is Ionicons. Paper's optional dependency on this one would add 1.5 MB.
+// The app draws only Ionicons. Paper's optional dependency on this icon font would add 1.5 MB.
 config.resolver.blockList = [
   config.resolver.blockList,
   /@expo[\\/]vector-icons[\\/]MaterialCommunityIcons\.js$/,

@@ -5,8 +5,11 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { AppProviders } from '../src/AppProviders';
 import { createLocationStub, createPlaceSearchStub } from './stubs';
 
-/** Runs pending promises, and the timers that are due within `durationMs`. */
-export async function advanceTime(durationMs = 0) {
+const FRAME_DURATION_MS = 20;
+
+/** Runs pending promises, then the timers that are due within `durationMs`. */
+export async function advanceTime(durationMs = FRAME_DURATION_MS) {
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 

@@ -10,20 +10,33 @@ const OUTPUT_FILE = path.join(PROJECT_DIRECTORY, 'assets/generated/licenses.json
 
 /** Tools that Expo's CLI installs. None of their code is in a bundle. */
 const BUILD_TOOL_PREFIXES = [
+  '@istanbuljs',
+  '@jridgewell',
+  '@sinonjs',
+  '@testing-library',
   'argparse',
+  'babel-',
   'baseline-browser-mapping',
   'caniuse-lite',
   'chrome-launcher',
   'chromium-edge-launcher',
   'detect-libc',
   'exponential-backoff',
+  'glob',
   'human-signals',
+  'istanbul-',
+  'jest-',
   'lightningcss',
+  'lru-cache',
   'marky',
+  'minimatch',
   'node-forge',
+  'resolve-workspace-root',
+  'source-map',
   'sprintf-js',
   'terser',
   'typescript',
+  'wcwidth',
   'xcode',
 ];
 
@@ -33,7 +46,12 @@ function isBuildTool(packageName: string): boolean {
 
 async function buildLicenses(): Promise<void> {
   const allLicenses = await getProjectLicenses(path.join(PROJECT_DIRECTORY, 'package.json'));
-  const licenses = allLicenses.filter(({ dependencies }) => !dependencies.every(isBuildTool));
+  const licenses = allLicenses
+    .map((license) => ({
+      ...license,
+      dependencies: license.dependencies.filter((name) => !isBuildTool(name)),
+    }))
+    .filter(({ dependencies }) => dependencies.length > 0);
   const texts = licenses.map(({ content }) =>
     content
       .split(/\n\s*\n/)

@@ -1,6 +1,5 @@
 import { createContext, useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
-import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useSystemFontScale } from '../hooks/useSystemFontScale';
@@ -9,7 +8,6 @@ import { getStrings } from '../i18n/languages';
 import type { Strings } from '../i18n/locales/en';
 import { STACKED_LAYOUT_TEXT_SCALE } from '../theme/metrics';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from '../theme/palette';
-import { createPaperTheme } from '../theme/paperTheme';
 import type { Language } from '../types/language';
 import { useSettings } from './SettingsContext';
 
@@ -45,7 +43,6 @@ export function DisplayProvider({ children }: { children: ReactNode }): ReactNod
   const settingScale = settings.textSize === 'large' ? LARGE_TEXT_SCALE : 1;
   const textScale = settingScale * systemFontScale;
 
-  const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
   const display = useMemo<Display>(
     () => ({
       language,
@@ -57,11 +54,7 @@ export function DisplayProvider({ children }: { children: ReactNode }): ReactNod
     [language, palette, textScale],
   );
 
-  return (
-    <DisplayContext value={display}>
-      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
-    </DisplayContext>
-  );
+  return <DisplayContext value={display}>{children}</DisplayContext>;
 }
 
 export function useDisplay(): Display {

@@ -3,6 +3,7 @@ import { DefaultTheme } from 'react-native-paper';
 
 import type { Palette } from './palette';
 
+/** Passed to each Paper component as `theme`. A root provider would load Paper at start-up. */
 export function createPaperTheme(palette: Palette): typeof DefaultTheme {
   return {
     ...DefaultTheme,

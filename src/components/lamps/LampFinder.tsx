@@ -2,9 +2,11 @@ import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useLampSearch } from '../../hooks/useLampSearch';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { Severity } from '../../types/guidance';
 import type { GuideProps } from '../cars/VehicleGuard';
 import { AppText } from '../ui/AppText';
+import { DeferredMount } from '../ui/DeferredMount';
 import { StatusText } from '../ui/StatusText';
 import { GridShortcuts } from './GridShortcuts';
 import { LampGrid } from './LampGrid';
@@ -53,7 +55,9 @@ export const LampFinder = memo(function LampFinder({ guide }: GuideProps): React
         }
         header={
           <>
-            <SeverityChips selectedSeverity={severity} onSelect={setSeverity} />
+            <DeferredMount reservedHeight={MIN_TOUCH_SIZE}>
+              <SeverityChips selectedSeverity={severity} onSelect={setSeverity} />
+            </DeferredMount>
             <GridShortcuts vehicle={vehicle} />
             {matches !== null && tiles.length > 0 && (
               <StatusText message={grid.matchCount(tiles.length)} />

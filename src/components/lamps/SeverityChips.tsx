@@ -4,6 +4,7 @@ import { Chip } from 'react-native-paper';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../theme/metrics';
+import { createPaperTheme } from '../../theme/paperTheme';
 import { SEVERITIES, type Severity } from '../../types/guidance';
 import { useFontSize } from '../ui/AppText';
 
@@ -18,6 +19,7 @@ export const SeverityChips = memo(function SeverityChips({
   onSelect,
 }: Props): ReactNode {
   const { palette, strings } = useDisplay();
+  const theme = createPaperTheme(palette);
   const fontSize = useFontSize('small');
   // A Chip is as tall as its label, so the line height sets the touch target.
   const labelSize = { fontSize, lineHeight: Math.max(MIN_TOUCH_SIZE, 2 * fontSize) };
@@ -29,6 +31,7 @@ export const SeverityChips = memo(function SeverityChips({
         return (
           <Chip
             key={label}
+            theme={theme}
             selected={isSelected}
             showSelectedCheck={false}
             maxFontSizeMultiplier={1}

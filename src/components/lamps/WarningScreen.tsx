@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import { formatVehicle, formatWarning } from '../../i18n/formatters';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { Warning } from '../../types/guidance';
 import type { Vehicle } from '../../types/vehicle';
 import { HelpBar } from '../nearby/HelpBar';
@@ -29,7 +30,13 @@ export function WarningScreen({ title, vehicle, warning, children }: Props): Rea
           <AnswerActions vehicle={vehicle} answer={formatWarning(warning, strings)} />
         </DeferredMount>
       }
-      footer={warning.canDrive !== 'yes' && <HelpBar vehicle={vehicle} />}
+      footer={
+        warning.canDrive !== 'yes' && (
+          <DeferredMount reservedHeight={MIN_TOUCH_SIZE}>
+            <HelpBar vehicle={vehicle} />
+          </DeferredMount>
+        )
+      }
     >
       {children}
       <AppText size="caption" isSecondary>

@@ -5,12 +5,13 @@ import { WebView } from 'react-native-webview';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import { useShowToast } from '../../contexts/ToastContext';
+import { createPaperTheme } from '../../theme/paperTheme';
 import { isPdfUrl, isSameOrigin } from '../../utils/url';
 import { ManualUnavailable } from './ManualUnavailable';
 import { OpenInBrowserPrompt } from './OpenInBrowserPrompt';
 
 export function ManualWebView({ url }: { url: string }): ReactNode {
-  const { strings } = useDisplay();
+  const { palette, strings } = useDisplay();
   const showToast = useShowToast();
   const [progress, setProgress] = useState(0);
   const [needsBrowser, setNeedsBrowser] = useState(!canDisplay(url));
@@ -47,7 +48,13 @@ export function ManualWebView({ url }: { url: string }): ReactNode {
   }
   return (
     <>
-      {progress < 1 && <ProgressBar progress={progress} aria-label={strings.common.loading} />}
+      {progress < 1 && (
+        <ProgressBar
+          theme={createPaperTheme(palette)}
+          progress={progress}
+          aria-label={strings.common.loading}
+        />
+      )}
       <WebView
         testID="manual-web-view"
         source={{ uri: url }}

@@ -1,7 +1,19 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-/** Mounts `children` right after the screen's first render, so that they do not delay it. */
-export function DeferredMount({ children }: { children: ReactNode }): ReactNode {
-  const hasScreenRendered = useDeferredValue(true, false);
-  return hasScreenRendered && children;
+import { useIsSettled } from '../../hooks/useIsSettled';
+
+interface Props {
+  /** Keeps the surrounding layout from shifting when `children` mounts. */
+  reservedHeight?: number;
+  children: ReactNode;
+}
+
+/** Mounts `children` right after the screen's first frame, so that they do not delay it. */
+export function DeferredMount({ reservedHeight, children }: Props): ReactNode {
+  const hasFirstFramePassed = useIsSettled('mounted', 0);
+  if (hasFirstFramePassed) {
+    return children;
+  }
+  return reservedHeight !== undefined && <View style={{ height: reservedHeight }} />;
 }

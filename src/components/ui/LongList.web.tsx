@@ -5,7 +5,7 @@ import { scheduleAfterFrame } from '../../utils/scheduling';
 import { OVERDRAW_DELAY_MS, SCROLL_VIEW_PROPS, type LongListProps } from './longListProps';
 
 /** Rows are added until this many screen heights of them lie below the scroll position. */
-const RENDER_AHEAD_SCREEN_COUNT = 3;
+const RENDER_AHEAD_SCREEN_COUNT = 2;
 
 /**
  * Adds rows as the user scrolls and never recycles them. On the web, FlashList's recycling breaks
@@ -64,6 +64,7 @@ export function LongList<T>({
       tabIndex={0}
       scrollEventThrottle={50}
       onScroll={handleScroll}
+      onLayout={() => scheduleAfterFrame(addRowsIfNeeded, OVERDRAW_DELAY_MS)}
       {...SCROLL_VIEW_PROPS}
     >
       {ListHeaderComponent}

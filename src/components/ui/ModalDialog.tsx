@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDisplay } from '../../contexts/DisplayContext';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { BACKDROP_COLOR } from '../../theme/palette';
+import { createPaperTheme } from '../../theme/paperTheme';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { DoubleTapGuard } from './DoubleTapGuard';
@@ -37,7 +38,12 @@ export function ModalDialog({ title, onDismiss, children }: Props): ReactNode {
       <ToastHost>
         <View style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
           <View style={styles.position}>
-            <Surface mode="flat" elevation={0} style={[styles.dialog, colors]}>
+            <Surface
+              theme={createPaperTheme(palette)}
+              mode="flat"
+              elevation={0}
+              style={[styles.dialog, colors]}
+            >
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
