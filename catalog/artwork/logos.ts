@@ -3,7 +3,6 @@ import {
   siBmw,
   siChevrolet,
   siCitroen,
-  siFiat,
   siFord,
   siHonda,
   siHyundai,
@@ -27,13 +26,12 @@ import {
 import type { Artwork } from '../../src/types/artwork';
 import { fillPath } from './geometry/shapes';
 
-/** Keyed by brand id. Omits Porsche (a 24 KB path) and Mahindra (illegible at badge size). */
+/** Keyed by brand id. Omits Porsche and Fiat (large paths) and Mahindra (illegible when small). */
 export const brandLogos: Record<string, Artwork> = {
   audi: fillPath(siAudi.path),
   bmw: fillPath(siBmw.path),
   chevrolet: fillPath(siChevrolet.path),
   citroen: fillPath(siCitroen.path),
-  fiat: fillPath(siFiat.path),
   ford: fillPath(siFord.path),
   honda: fillPath(siHonda.path),
   hyundai: fillPath(siHyundai.path),

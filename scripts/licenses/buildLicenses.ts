@@ -10,38 +10,59 @@ const OUTPUT_FILE = path.join(PROJECT_DIRECTORY, 'assets/generated/licenses.json
 
 /** Tools that Expo's CLI installs. None of their code is in a bundle. */
 const BUILD_TOOL_PREFIXES = [
+  '@expo/xcpretty',
   '@istanbuljs',
   '@jridgewell',
+  '@sinclair/typebox',
   '@sinonjs',
   '@testing-library',
+  '@xmldom',
   'argparse',
   'babel-',
   'baseline-browser-mapping',
+  'big-integer',
   'caniuse-lite',
   'chrome-launcher',
   'chromium-edge-launcher',
   'detect-libc',
+  'esprima',
   'exponential-backoff',
+  'fb-dotslash',
+  'fb-watchman',
   'glob',
   'human-signals',
   'istanbul-',
   'jest-',
+  'js-yaml',
   'lightningcss',
   'lru-cache',
+  'makeerror',
   'marky',
   'minimatch',
   'node-forge',
   'resolve-workspace-root',
   'source-map',
   'sprintf-js',
+  'stream-buffers',
   'terser',
   'typescript',
+  'walker',
   'wcwidth',
   'xcode',
 ];
 
 function isBuildTool(packageName: string): boolean {
   return BUILD_TOOL_PREFIXES.some((prefix) => packageName.startsWith(prefix));
+}
+
+/** Quotation marks are unified, because many paragraphs differ in nothing else. */
+function splitParagraphs(text: string): string[] {
+  return text
+    .replace(/[“”]/g, '"')
+    .replace(/['‘](Software|AS IS)['’]/g, '"$1"')
+    .split(/\n\s*\n/)
+    .map(collapseWhitespace)
+    .filter(Boolean);
 }
 
 async function buildLicenses(): Promise<void> {
@@ -52,12 +73,7 @@ async function buildLicenses(): Promise<void> {
       dependencies: license.dependencies.filter((name) => !isBuildTool(name)),
     }))
     .filter(({ dependencies }) => dependencies.length > 0);
-  const texts = licenses.map(({ content }) =>
-    content
-      .split(/\n\s*\n/)
-      .map(collapseWhitespace)
-      .filter(Boolean),
-  );
+  const texts = licenses.map(({ content }) => splitParagraphs(content));
   const paragraphs = [...new Set(texts.flat())];
   const notices = licenses.map(({ dependencies }, index) => ({
     packageNames: [...new Set(dependencies.map((name) => name.replace(/@[^@/]+$/, '')))],

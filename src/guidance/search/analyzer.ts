@@ -23,6 +23,7 @@ export interface Analyzer {
 }
 
 export function createAnalyzer({ stopWords, synonyms }: SearchVocabulary): Analyzer {
+  const termCache = new Map<string, string>();
   const stopWordSet = new Set(stopWords);
   const headWords = new Map(synonyms.flatMap((group) => group.map((word) => [word, group[0]])));
 
@@ -35,7 +36,9 @@ export function createAnalyzer({ stopWords, synonyms }: SearchVocabulary): Analy
   }
 
   function getTerm(word: string): string {
-    return stemWord(getHeadWord(word));
+    const term = termCache.get(word) ?? stemWord(getHeadWord(word));
+    termCache.set(word, term);
+    return term;
   }
 
   function parseQuery(query: string): ParsedQuery {
