@@ -6,6 +6,7 @@ import { searchCars } from '../../guidance/carSearch';
 import { formatModelName, joinParts } from '../../i18n/formatters';
 import { getBrand, getVehicleCatalog } from '../../services/catalog';
 import type { Brand, Model } from '../../types/vehicle';
+import { ActionButton } from '../ui/ActionButton';
 import { ListRow } from '../ui/ListRow';
 import { LongList } from '../ui/LongList';
 import { Notice } from '../ui/Notice';
@@ -62,6 +63,13 @@ export function CarPickerScreen({ title, initialBrand, onSelect, onCancel }: Pro
       title={title}
       subtitle={brand ? picker.chooseModel(brand.name) : picker.chooseBrand}
       onBack={brand ? () => showBrand(null) : onCancel}
+      footer={
+        <ActionButton
+          variant="outlined"
+          label={picker.unlisted}
+          onPress={() => router.navigate('/lights')}
+        />
+      }
     >
       <SearchField
         label={brand ? picker.searchModels : picker.searchBrands}
@@ -73,14 +81,6 @@ export function CarPickerScreen({ title, initialBrand, onSelect, onCancel }: Pro
         data={searchCars(getVehicleCatalog(), brand, query)}
         renderItem={renderRow}
         ListEmptyComponent={<Notice isAlert>{picker.noMatch}</Notice>}
-        ListFooterComponent={
-          <ListRow
-            glyph="help-circle-outline"
-            title={picker.unlisted}
-            subtitle={picker.unlistedHint}
-            onPress={() => router.navigate('/lights')}
-          />
-        }
       />
     </ScreenFrame>
   );

@@ -75,6 +75,8 @@ export function LampGrid({
       data={rows}
       filterKey={filterKey}
       initialRowCount={isRanked ? INITIAL_ROW_COUNTS.ranked : INITIAL_ROW_COUNTS.grouped}
+      // Every mounted tile adds to the cost of the first keystroke, which unmounts it.
+      renderAheadScreenCount={2}
       keyExtractor={getRowKey}
       getItemType={getRowType}
       renderItem={renderRow}

@@ -11,6 +11,7 @@ const OVERDRAW_DISTANCE = 250;
 export function LongList<T>({
   filterKey = '',
   initialRowCount,
+  renderAheadScreenCount,
   ...listProps
 }: LongListProps<T>): ReactNode {
   const listRef = useRef<FlashListRef<T>>(null);

@@ -4,9 +4,6 @@ import { Dimensions, ScrollView } from 'react-native';
 import { scheduleAfterFrame } from '../../utils/scheduling';
 import { OVERDRAW_DELAY_MS, SCROLL_VIEW_PROPS, type LongListProps } from './longListProps';
 
-/** Rows are added until this many screen heights of them lie below the scroll position. */
-const RENDER_AHEAD_SCREEN_COUNT = 2;
-
 /**
  * Adds rows as the user scrolls and never recycles them. On the web, FlashList's recycling breaks
  * Tab order, and FlatList adds rows in idle callbacks, which Chromium can postpone indefinitely.
@@ -17,6 +14,7 @@ export function LongList<T>({
   keyExtractor,
   filterKey = '',
   initialRowCount = 10,
+  renderAheadScreenCount = 4,
   ListHeaderComponent,
   ListEmptyComponent,
   ListFooterComponent,
@@ -36,7 +34,7 @@ export function LongList<T>({
     if (!hasMoreRows || !element?.scrollHeight) {
       return;
     }
-    const renderAheadHeight = RENDER_AHEAD_SCREEN_COUNT * Dimensions.get('window').height;
+    const renderAheadHeight = renderAheadScreenCount * Dimensions.get('window').height;
     if (element.scrollHeight - element.scrollTop < renderAheadHeight) {
       startTransition(() => setRendered({ filterKey, rowCount: rowCount + initialRowCount }));
     }

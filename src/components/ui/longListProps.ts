@@ -18,6 +18,8 @@ export interface LongListProps<T> {
   getItemType?: (item: T) => string;
   /** The number of rows in the first render. Unused on Android and iOS, which measure it. */
   initialRowCount?: number;
+  /** The screen heights of rows to keep below the scroll position. Unused on Android and iOS. */
+  renderAheadScreenCount?: number;
   /** The list scrolls to the top whenever this value changes. */
   filterKey?: string;
   ListHeaderComponent?: ReactElement;

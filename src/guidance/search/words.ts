@@ -4,7 +4,9 @@ type Rewrite = [pattern: RegExp, replacement: string];
 
 /** Typed imitations of a symbol become words; any other punctuation is a separator. */
 const SYMBOL_REWRITES: Rewrite[] = [
+  // "A.B.S" is one word.
   [/\b([a-z])[. ]([a-z])[. ]([a-z])\b/g, '$1$2$3'],
+  // In order: (_!_), (!), (P), +/-, /!\, and a "!" that does not end a sentence.
   [/[(\\|]\s*_+\s*!\s*_+\s*[)/|]/g, ' exclamation horseshoe '],
   [/[([{]\s*!+\s*[)\]}]/g, ' exclamation brackets '],
   [/[([{]\s*([apih])\s*[)\]}]/g, ' letter$1 brackets '],

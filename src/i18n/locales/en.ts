@@ -47,9 +47,9 @@ export const en = {
     chooseModel: (brand: string): string => `Choose the ${brand} model`,
     searchBrands: 'Search brand or model',
     searchModels: 'Search model',
-    noMatch: 'No car matches that name. Check the spelling, or use the common lights below.',
+    noMatch:
+      'No car matches that name. Check the spelling, or use the button below to see the common lights.',
     unlisted: "My car isn't listed",
-    unlistedHint: 'See the common lights for its fuel',
     years: (from: number, to: number | null): string =>
       to === null ? `From ${from}` : `${from} to ${to}`,
     fuelQuestion: 'What does the car run on?',
