@@ -2,10 +2,11 @@
 // Usage: npx tsx scripts/artwork/buildAppIcons.ts
 
 import { appMark } from '../../catalog/artwork';
+import { TILE_COLORS } from '../../src/theme/palette';
 import { renderInFrame, writePng } from './png';
 
 const MARK_COLOR = '#fbbf24';
-const BACKGROUND_COLOR = '#0a0b14';
+const BACKGROUND_COLOR = TILE_COLORS.background;
 
 interface IconSpec {
   outputPath: string;

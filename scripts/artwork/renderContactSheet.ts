@@ -1,16 +1,12 @@
 // Renders every symbol and logo, labelled, at a large size and at tile size, into output/.
 // Usage: npx tsx scripts/artwork/renderContactSheet.ts
 
-import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-
-import { parse } from 'yaml';
-import { z } from 'zod';
 
 import { logoArtwork, symbolArtwork } from '../../catalog/artwork';
 import { LAMP_COLORS, TILE_COLORS } from '../../src/theme/palette';
 import type { Artwork } from '../../src/types/artwork';
-import { LIT_COLORS, type LitColor } from '../../src/types/guidance';
+import { readCatalog } from '../catalog/readCatalog';
 import { PROJECT_ROOT, renderInFrame, writePng } from './png';
 
 const COLUMN_COUNT = 6;
@@ -23,24 +19,10 @@ const LABEL_COLOR = '#94a3b8';
 const CELL_WIDTH = LARGE_SIZE + TILE_SIZE + 3 * PADDING;
 const CELL_HEIGHT = LARGE_SIZE + LABEL_HEIGHT + 2 * PADDING;
 
-const lampColorsSchema = z.object({
-  states: z.array(z.object({ id: z.string(), color: z.enum(LIT_COLORS) })),
-});
-
 interface Cell {
   label: string;
   artwork: Artwork;
   color: string;
-}
-
-/** Returns the color of the state whose id is `lampId`, or white when there is no such state. */
-function readLitColor(lampId: string): LitColor {
-  const lampPath = path.join(PROJECT_ROOT, 'catalog/lamps', `${lampId}.yaml`);
-  if (!existsSync(lampPath)) {
-    return 'white';
-  }
-  const { states } = lampColorsSchema.parse(parse(readFileSync(lampPath, 'utf8')));
-  return states.find((state) => state.id === lampId)?.color ?? 'white';
 }
 
 function renderCell({ label, artwork, color }: Cell, index: number): string {
@@ -73,10 +55,14 @@ function writeSheets(filePrefix: string, cells: Cell[]): void {
   }
 }
 
+const { lamps } = readCatalog(path.join(PROJECT_ROOT, 'catalog'));
+const colorsByStateId = new Map(
+  lamps.flatMap(({ states }) => states).map(({ id, color }) => [id, color]),
+);
 const symbolCells = Object.entries(symbolArtwork).map(([id, artwork]) => ({
   label: id,
   artwork,
-  color: LAMP_COLORS[readLitColor(id)],
+  color: LAMP_COLORS[colorsByStateId.get(id) ?? 'white'],
 }));
 const logoCells = Object.entries(logoArtwork).map(([id, artwork]) => ({
   label: id,
