@@ -1,15 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import type { VehicleGuide } from '../../guidance/vehicleGuide';
 import { resolveWarning } from '../../guidance/warning';
 import { joinParts } from '../../i18n/formatters';
-import { getVehicleHref } from '../../services/navigation';
 import type { WarningIcon } from '../../types/guidance';
 import { ActionButton } from '../ui/ActionButton';
 import { Panel } from '../ui/Panel';
 import { LampIdentity } from './LampIdentity';
+import { openTile } from './tile';
 import { NeverNotice, StopIfNotice } from './VerdictSummary';
 
 interface Props {
@@ -31,7 +30,7 @@ export function OtherLight({ guide, icon, onStateSelect }: Props): ReactNode {
         variant="text"
         glyph="arrow-forward"
         label={joinParts([icon.name, strings.detail.steps])}
-        onPress={() => router.navigate(getVehicleHref(`/lights/${icon.id}`, guide.vehicle))}
+        onPress={() => openTile(icon, guide.vehicle)}
       />
     </Panel>
   );

@@ -31,9 +31,7 @@ function matchPhrase(
   if (!catalogSpelling) {
     return [];
   }
-  return scoreDocuments(index, containingDocuments, catalogSpelling.split(' ')).filter(
-    ({ score }) => score > 0,
-  );
+  return scoreDocuments(index, containingDocuments, catalogSpelling.split(' '));
 }
 
 function matchWords(

@@ -43,7 +43,7 @@ function getPhraseSimilarity(
   return Math.max(...similarities);
 }
 
-/** Scores each of `documents` against `words`. A score of 0 means that nothing matched. */
+/** Returns those of `documents` that match `words`, each with its score. */
 export function scoreDocuments(
   index: SearchIndex,
   documents: IndexedDocument[],
@@ -57,11 +57,11 @@ export function scoreDocuments(
     }
   });
 
-  return documents.map((document) => {
+  return documents.flatMap((document) => {
     const termResults = resultsById.get(document.id) ?? [];
     const matchedShare = termResults.length / terms.length;
     if (matchedShare < MIN_MATCHED_TERM_SHARE) {
-      return { document, score: 0 };
+      return [];
     }
     const relevance = termResults.reduce((sum, { score }) => sum + score, 0);
     const phraseWeight = 1 + getPhraseSimilarity(document, termResults, terms.length);

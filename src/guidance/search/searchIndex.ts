@@ -53,11 +53,12 @@ export function createSearchIndex(data: SearchData): SearchIndex {
     const phrases = [...names, ...keywords];
     const phraseTerms = phrases.map((phrase) => phrase.split(' ').map(analyzer.getTerm));
     documents.set(id, { ...document, text: phrases.join('|'), phraseTerms });
-    phraseTerms.flat().forEach((term) => knownTerms.add(term));
+    const terms = phraseTerms.flat();
+    terms.forEach((term) => knownTerms.add(term));
     miniSearch.add({
       id,
       names: [...new Set(phraseTerms.slice(0, names.length).flat())].join(' '),
-      keywords: phraseTerms.flat().join(' '),
+      keywords: terms.join(' '),
     });
   }
 
