@@ -3,4 +3,4 @@ summary:
   hi: पेट्रोल पर चलाएँ। धीरे जले-बुझे तो CNG भरवाएँ। तेज़ जले-बुझे तो अभी वर्कशॉप जाएँ।
 meaning:
   en: Very slow flashing means that the cylinders are empty or no gas is getting through. Fast flashing means a CNG fault, and the car changes to petrol by itself. It also refuses to run on gas when it senses a leak. A short spell of flashing while it changes fuel is normal.
-  hi: बत्ती बहुत धीरे जले-बुझे, तो सिलेंडर खाली हैं या गैस आगे नहीं पहुँच रही। तेज़ जले-बुझे, तो CNG में खराबी है और गाड़ी अपने आप पेट्रोल पर आ जाती है। लीक पकड़ में आने पर भी वह गैस पर नहीं चलती। ईंधन बदलते समय थोड़ी देर जलना-बुझना सामान्य है।
+  hi: बत्ती बहुत धीरे जले-बुझे, तो सिलेंडर खाली हैं या गैस आगे नहीं पहुँच रही। तेज़ जले-बुझे, तो CNG में खराबी है और गाड़ी अपने आप पेट्रोल पर आ जाती है। लीक पकड़ में आने पर भी वह गैस पर नहीं चलती। फ़्यूल बदलते समय थोड़ी देर जलना-बुझना सामान्य है।

@@ -1,6 +1,6 @@
 meaning:
   en: Gas may be escaping from the CNG cylinders or pipes. The car cannot sense every leak, so act on a gas smell or hissing even if no lamp is lit. One spark can set the gas on fire.
-  hi: CNG सिलेंडरों या पाइप से गैस निकल रही हो सकती है। गाड़ी हर लीक नहीं पकड़ पाती, इसलिए गंध या सूँ-सूँ की आवाज़ हो तो कदम उठाएँ, चाहे कोई बत्ती न जली हो। एक चिंगारी से आग लग सकती है।
+  hi: CNG सिलेंडरों या पाइप से गैस निकल रही हो सकती है। गाड़ी हर लीक नहीं पकड़ पाती, इसलिए गैस की गंध या सूँ-सूँ की आवाज़ हो तो कदम उठाएँ, चाहे कोई बत्ती न जली हो। एक चिंगारी से आग लग सकती है।
 steps:
   - en: Get everyone out and leave the doors open. Stand far from the car and clear of traffic.
     hi: सबको बाहर निकालें और दरवाज़े खुले छोड़ दें। गाड़ी से काफ़ी दूर और ट्रैफ़िक से हटकर खड़े हों।

@@ -1,6 +1,6 @@
 meaning:
   en: The AMT clutch is too hot. First the gear display flashes three times with a chime. If the chime goes on, or the gear display or lamp keeps flashing, it is hotter still.
-  hi: AMT का क्लच ज़्यादा गरम है। पहले घंटी के साथ गियर का डिस्प्ले तीन बार जलता-बुझता है। घंटी बजती रहे, या गियर का डिस्प्ले या बत्ती जलती-बुझती रहे, तो क्लच और भी गरम है।
+  hi: AMT का क्लच ज़्यादा गरम है। पहले बीप के साथ गियर का डिस्प्ले तीन बार जलता-बुझता है। बीप बजती रहे, या गियर का डिस्प्ले या बत्ती जलती-बुझती रहे, तो क्लच और भी गरम है।
 steps:
   - en: Turn on the hazard lights, set the handbrake and select N. No smoke, leak or engine heat warning? Press the brake and start the engine again right away.
     hi: हैज़र्ड लाइट जलाएँ, हैंडब्रेक लगाएँ और गियर N में डालें। धुआँ, लीक या इंजन गरम होने की चेतावनी नहीं है? ब्रेक दबाकर इंजन तुरंत फिर स्टार्ट करें।

@@ -10,5 +10,5 @@ steps:
     hi: सूँ-सूँ की आवाज़ या आग है, गंध तेज़ है या जा नहीं रही, या गाड़ी किसी बंद जगह में खड़ी है? दूर रहें और 112 पर फ़ोन करें।
   - en: 'Only if there is none of these and any smell has faded: find the shut-off valve in the boot, just above the cylinder. Turn it clockwise to shut it. Escaping gas can freeze your skin.'
     hi: इनमें से कुछ न हो और गंध जा चुकी हो, तभी डिक्की में सिलेंडर के ठीक ऊपर लगा वाल्व ढूँढें। उसे घड़ी की दिशा में घुमाकर बंद करें। निकलती गैस की ठंड से चमड़ी जल सकती है।
-  - en: Call the roadside helpline from a distance, and have the car towed to a Hyundai workshop. Do not jump start it or use CNG until it has passed a leak test.
-    hi: दूर से रोडसाइड हेल्पलाइन पर फ़ोन करें और गाड़ी टो कराकर Hyundai वर्कशॉप ले जाएँ। लीक की जाँच में ठीक निकलने तक न जंप स्टार्ट करें, न CNG पर चलाएँ।
+  - en: Call the roadside helpline from a distance, and have the car towed to a Hyundai workshop. Do not start or jump start it, even on petrol, until it has passed a leak test.
+    hi: दूर से रोडसाइड हेल्पलाइन पर फ़ोन करें और गाड़ी टो कराकर Hyundai वर्कशॉप ले जाएँ। लीक की जाँच में ठीक निकलने तक गाड़ी स्टार्ट या जंप स्टार्ट न करें, पेट्रोल पर भी नहीं।

@@ -2,7 +2,7 @@ steps:
   - en: Turn off auto start-stop if you have it. Drive straight to the nearest workshop or petrol pump that sells AdBlue.
     hi: ऑटो स्टार्ट-स्टॉप हो तो उसे बंद करें। सीधे सबसे पास की वर्कशॉप या पेट्रोल पंप जाएँ जहाँ AdBlue मिलता हो।
   - en: Park outdoors on level ground and unload the car. Switch off only when you have sealed AdBlue, marked ISO 22241, in hand. Then wait 6 minutes.
-    hi: खुले में समतल जगह गाड़ी खड़ी करें और सवारी व सामान उतारें। ISO 22241 लिखा सीलबंद AdBlue हाथ में आ जाए, तभी इंजन बंद करें। फिर 6 मिनट रुकें।
+    hi: खुले में समतल जगह गाड़ी खड़ी करें और सवारी और सामान उतारें। ISO 22241 लिखा सीलबंद AdBlue हाथ में आ जाए, तभी इंजन बंद करें। फिर 6 मिनट रुकें।
   - en: Pour at most 7 litres into the AdBlue filler, not the diesel filler. More can damage the system. Rinse any splash off skin, eyes or paint with water.
     hi: AdBlue वाले मुँह में ज़्यादा से ज़्यादा 7 लीटर डालें, डीज़ल वाले मुँह में नहीं। इससे ज़्यादा डालने पर सिस्टम खराब हो सकता है। त्वचा, आँख या पेंट पर छींटे पड़ें तो पानी से धोएँ।
   - en: If any AdBlue went into the diesel tank, leave the ignition off and get a tow.

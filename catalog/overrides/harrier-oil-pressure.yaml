@@ -11,4 +11,4 @@ steps:
   - en: Was the lamp steady or flickering, did the engine rattle, or is the level outside the marks? Do not start. Tell the roadside helpline the level, and ask for a mechanic or a tow.
     hi: बत्ती लगातार जली या टिमटिमाई, इंजन खड़खड़ाया, या लेवल निशानों के बाहर है? स्टार्ट न करें। रोडसाइड हेल्पलाइन को लेवल बताएँ और मैकेनिक या टो माँगें।
   - en: Only even flashing, with the level fine? The oil is worn, so add none. Phone a Tata workshop. If they agree, drive there gently now for an oil change. Stop if the lamp turns steady.
-    hi: बत्ती सिर्फ़ एक लय में जल-बुझ रही थी और लेवल ठीक है? ऑयल पुराना हो गया है, इसलिए और न डालें। Tata वर्कशॉप को फ़ोन करें। वे हाँ कहें तो अभी आराम से जाकर ऑयल बदलवाएँ। बत्ती लगातार जलने लगे तो रुकें।
+    hi: बत्ती सिर्फ़ एक लय में जल-बुझ रही थी और लेवल ठीक है? ऑयल पुराना हो गया है, इसलिए और न डालें। Tata वर्कशॉप को फ़ोन करें। वे हाँ कहें तो आराम से चलाकर अभी वहाँ जाएँ और ऑयल बदलवाएँ। बत्ती लगातार जलने लगे तो रुकें।

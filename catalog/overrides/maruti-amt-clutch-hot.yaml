@@ -11,4 +11,4 @@ steps:
   - en: In an uphill jam, wait on the brake until a good gap opens, then move in one go.
     hi: चढ़ाई के जाम में आगे अच्छी जगह बनने तक ब्रेक दबाकर रुकें, फिर एक बार में बढ़ें।
   - en: If the lamp stays on, keeps flashing or comes back, do not drive on. Call the roadside helpline and have the clutch and gearbox checked.
-    hi: बत्ती जली रहे, जलती-बुझती रहे या लौट आए, तो आगे न चलें। रोडसाइड हेल्पलाइन को फ़ोन करें और क्लच व गियरबॉक्स की जाँच कराएँ।
+    hi: बत्ती जली रहे, जलती-बुझती रहे या लौट आए, तो आगे न चलें। रोडसाइड हेल्पलाइन को फ़ोन करें और क्लच और गियरबॉक्स की जाँच कराएँ।

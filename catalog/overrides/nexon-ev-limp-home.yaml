@@ -1,6 +1,6 @@
 meaning:
   en: 'The tortoise is limp home mode: power is cut and top speed can drop to 50 km/h. It starts at 10% charge. At 5% it flashes with a chime and the AC stops cooling. With more than 10% charge, the car may have a fault.'
-  hi: 'कछुए का मतलब लिम्प होम मोड है: ताकत घट जाती है और सबसे ज़्यादा रफ़्तार 50 km/h रह सकती है। यह 10% चार्ज पर शुरू होता है। 5% पर बत्ती घंटी के साथ जलती-बुझती है और AC ठंडा करना बंद कर देता है। चार्ज 10% से ज़्यादा हो, तो गाड़ी में खराबी हो सकती है।'
+  hi: 'कछुए का मतलब लिम्प होम मोड है: पावर घट जाती है और सबसे ज़्यादा रफ़्तार घटकर 50 km/h रह सकती है। यह 10% चार्ज पर शुरू होता है। 5% पर बत्ती बीप के साथ जलती-बुझती है और AC ठंडा करना बंद कर देता है। चार्ज 10% से ज़्यादा हो, तो गाड़ी में खराबी हो सकती है।'
 steps:
   - en: Move to the left lane and avoid steep climbs. Use the hazard lights if you are much slower than traffic.
     hi: बाईं लेन में आएँ और खड़ी चढ़ाई से बचें। ट्रैफ़िक से बहुत धीमे हों तो हैज़र्ड लाइट चालू करें।
