@@ -9,6 +9,8 @@ fuels: [petrol, diesel]
 years: { from: 2011, to: 2017 }
 # prettier-ignore
 rows:
+  - { icon: security-alarm, page: '2-20', pdfPage: null, action: info }
+  - { icon: rear-demister, page: '2-26', pdfPage: null, action: info }
   - { icon: brake-system-handbrake, page: '2-47', pdfPage: null, action: info }
   - { icon: brake-system, page: '2-47', pdfPage: null, action: stop }
   - { icon: abs-with-brake, page: '2-47', pdfPage: null, action: stop }
@@ -34,5 +36,10 @@ rows:
   - { icon: fuel-filter, page: '2-51', pdfPage: null, action: caution }
   - { icon: key-battery-low, page: '2-51', pdfPage: null, action: info }
   - { icon: ignition-mode, page: '2-51', pdfPage: null, action: info }
+  - { icon: frost-warning, page: '2-54', pdfPage: null, action: info }
+  - { icon: rear-fog, page: '2-62', pdfPage: null, action: info }
+  - { icon: front-fog, page: '2-62', pdfPage: null, action: info }
   - { icon: key-not-detected, page: '3-13', pdfPage: null, action: driver, override: maruti-key-backup-start }
+  - { icon: press-brake, page: '3-18', pdfPage: null, action: driver }
+  - { icon: front-demister, page: '5-7', pdfPage: null, action: info }
   - { icon: coolant-hot, page: '8-7', pdfPage: null, action: stop, override: maruti-overheating-idle }

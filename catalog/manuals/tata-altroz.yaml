@@ -10,7 +10,16 @@ fuels: [petrol, diesel]
 years: { from: 2020, to: 2024 }
 # prettier-ignore
 rows:
+  - { icon: passenger-airbag-on, page: '12', pdfPage: 21, action: info }
+  - { icon: passenger-airbag-off, page: '12', pdfPage: 21, action: info }
+  - { icon: stability-control, page: '25', pdfPage: 34, action: caution }
+  - { icon: service-due, page: '49', pdfPage: 58, action: info }
+  - { icon: gear-shift, page: '50', pdfPage: 59, action: info }
   - { icon: power-steering-heavy, page: '56', pdfPage: 65, action: stop }
+  - { icon: key-battery-low, page: '56', pdfPage: 65, action: driver, override: tata-key-battery-low }
+  - { icon: steering-lock, page: '56', pdfPage: 65, action: caution }
+  - { icon: driver-attention, page: '56', pdfPage: 65, action: driver }
+  - { icon: press-brake, page: '57', pdfPage: 66, action: info }
   - { icon: check-engine, page: '92', pdfPage: 101, action: caution }
   - { icon: powertrain-fault, page: '92', pdfPage: 101, action: caution }
   - { icon: immobiliser-parked, page: '92', pdfPage: 101, action: info }
@@ -44,7 +53,8 @@ rows:
   - { icon: transmission-fault-checked, page: '99', pdfPage: 108, action: caution }
   - { icon: transmission-hot, page: '99', pdfPage: 108, action: caution }
   - { icon: front-fog, page: '106', pdfPage: 115, action: info }
-  - { icon: key-battery-low, page: '163', pdfPage: 172, action: driver, override: tata-key-battery-low }
+  - { icon: power-steering, page: '159', pdfPage: 168, action: caution }
+  - { icon: idle-stop, page: '179', pdfPage: 188, action: info }
   - { icon: cng-leak, page: 'CNG 1', pdfPage: null, action: stop, override: altroz-cng-leak }
   - { icon: cng-mode, page: 'CNG 4', pdfPage: null, action: info }
   - { icon: cng-mode-flashing, page: 'CNG 4', pdfPage: null, action: caution, override: altroz-cng-flashing }

@@ -8,6 +8,10 @@ fuels: [ev]
 years: { from: 2023, to: null }
 # prettier-ignore
 rows:
+  - { icon: passenger-airbag-on, page: '23', pdfPage: 31, action: info }
+  - { icon: passenger-airbag-off, page: '23', pdfPage: 31, action: info }
+  - { icon: abs-with-brake, page: '35', pdfPage: 43, action: caution }
+  - { icon: ev-power-out, page: '68', pdfPage: 76, action: info }
   - { icon: immobiliser-parked, page: '123', pdfPage: 131, action: info }
   - { icon: immobiliser, page: '123', pdfPage: 131, action: caution }
   - { icon: turn-signal, page: '123', pdfPage: 131, action: info }
@@ -20,7 +24,6 @@ rows:
   - { icon: cruise-control, page: '124', pdfPage: 132, action: info }
   - { icon: power-steering, page: '124', pdfPage: 132, action: caution }
   - { icon: seat-belt, page: '125', pdfPage: 133, action: driver }
-  - { icon: auto-hold, page: '125', pdfPage: 133, action: info }
   - { icon: abs, page: '125', pdfPage: 133, action: caution }
   - { icon: key-not-detected, page: '125', pdfPage: 133, action: info, override: tata-key-backup-start }
   - { icon: press-brake, page: '125', pdfPage: 133, action: info }
@@ -51,7 +54,10 @@ rows:
   - { icon: stability-control, page: '130', pdfPage: 138, action: caution }
   - { icon: service-due, page: '133', pdfPage: 141, action: info }
   - { icon: power-steering-heavy, page: '134', pdfPage: 142, action: stop }
-  - { icon: steering-lock, page: '134', pdfPage: 142, action: driver }
+  - { icon: steering-lock, page: '134', pdfPage: 142, action: caution }
   - { icon: driver-attention, page: '134', pdfPage: 142, action: driver }
   - { icon: key-battery-low, page: '134', pdfPage: 142, action: driver, override: tata-key-battery-low }
   - { icon: ev-system-fault, page: '152', pdfPage: 160, action: stop, override: nexon-ev-critical-alert }
+  - { icon: parking-brake, page: '167', pdfPage: 175, action: info }
+  - { icon: parking-brake-released, page: '167', pdfPage: 175, action: caution }
+  - { icon: auto-hold, page: '188', pdfPage: 196, action: info }
