@@ -20,6 +20,11 @@ const ENGINE_PART_PATTERNS = {
   hi: /ऑयल|साइलेंसर|एग्ज़ॉस्ट|अल्टरनेटर|(?<!सीट )बेल्ट/,
 };
 
+const JUMP_OR_PUSH_START_PATTERNS = {
+  en: { mention: /(jump|push)[ -]start/i, prohibition: /(never|do not) (jump|push)[ -]start/i },
+  hi: { mention: /जंप|धक्क/, prohibition: /स्टार्ट (कभी )?न करें/ },
+};
+
 function getSeverity(iconId) {
   return getGuidance('en').icons.find(({ id }) => id === iconId).severity;
 }
@@ -65,6 +70,18 @@ describe.each(['en', 'hi'])('every model, fuel and icon in %s', (language) => {
     expect(
       findViolations((warning) => warning.fuelType === 'ev' && pattern.test(joinAdvice(warning))),
     ).toEqual([]);
+  });
+
+  test('advice for an electric car mentions a jump or push start only to forbid it', () => {
+    const { mention, prohibition } = JUMP_OR_PUSH_START_PATTERNS[language];
+    const evWarnings = warnings.filter(({ fuelType }) => fuelType === 'ev');
+    const evEmergencies = guides
+      .filter(({ vehicle }) => vehicle.fuelType === 'ev')
+      .flatMap(({ emergencies }) => emergencies);
+    const violations = [...evWarnings, ...evEmergencies]
+      .flatMap((advice) => joinAdvice(advice).split(/[.?।]/))
+      .filter((sentence) => mention.test(sentence) && !prohibition.test(sentence));
+    expect([...new Set(violations)]).toEqual([]);
   });
 });
 

@@ -83,8 +83,8 @@ states:
         hi: चलते समय हैंडब्रेक थोड़ा लगा रह गया था? पैर ब्रेक पर रखकर P या न्यूट्रल में स्टार्ट करें और हैंडब्रेक पूरा हटाएँ। सिर्फ़ ABS जलती रहे और पेडल टाइट हो तो आराम से चलाकर वर्कशॉप जाएँ।
       - en: Otherwise keep the handbrake on and the car switched off. If it is safe, see whether the brake fluid under the bonnet is below MIN, and look for wet patches near the wheels.
         hi: वरना हैंडब्रेक लगाकर गाड़ी बंद रखें। सुरक्षित हो तो देखें कि बोनट के नीचे ब्रेक फ़्लूइड MIN से कम तो नहीं, और पहियों के पास गीलापन देखें।
-      - en: 'Call the roadside helpline for a tow truck, and wait well clear of the road. Do not accept a rope tow: it needs working brakes.'
-        hi: 'रोडसाइड हेल्पलाइन से टो ट्रक बुलाएँ और सड़क से दूर इंतज़ार करें। रस्सी से टो न कराएँ: उसमें ब्रेक का ठीक होना ज़रूरी है।'
+      - en: 'Call the roadside helpline for a flatbed truck, and wait well clear of the road. Do not accept a rope tow: it needs working brakes.'
+        hi: 'रोडसाइड हेल्पलाइन से फ़्लैटबेड ट्रक मँगाएँ और सड़क से दूर इंतज़ार करें। रस्सी से टो न कराएँ: उसमें ब्रेक का ठीक होना ज़रूरी है।'
       - en: Tell the workshop that both lamps lit together, and whether the speedometer or steering changed too. Lamps that clear on a restart are not repaired.
         hi: वर्कशॉप को बताएँ कि दोनों बत्तियाँ साथ जली थीं, और स्पीडोमीटर या स्टीयरिंग में भी फ़र्क़ आया या नहीं। दोबारा स्टार्ट करने पर बत्तियाँ बुझ जाने से खराबी ठीक नहीं होती।
 keywords:

@@ -34,8 +34,8 @@ states:
         hi: 'सुरक्षित हो तो देखें कि इंजन की साइड में लगी रबर की बेल्ट टूटी या ढीली तो नहीं। कुछ हाइब्रिड गाड़ियों में यह नहीं होती। कुछ न छुएँ: पुर्ज़े गरम हैं, और पंखा अपने आप चल सकता है।'
       - en: Call the roadside helpline for a mechanic or a tow. Tell them about the belt and any burning smell. Do not drive with this lamp lit, even if the belt looks fine.
         hi: मैकेनिक या टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें। बेल्ट का हाल बताएँ, और जलने की गंध हो तो वह भी। यह बत्ती जली हो तो गाड़ी न चलाएँ, चाहे बेल्ट ठीक दिखे।
-      - en: Will not start? Ask them about a jump start, but it does not repair the charging. Do not jump start if the battery is swollen or leaking, or you smell gas, fuel or burning.
-        hi: स्टार्ट नहीं हो रही? उनसे जंप स्टार्ट के लिए पूछें, पर उससे चार्जिंग ठीक नहीं होती। बैटरी फूली हो या रिस रही हो, या गैस, पेट्रोल-डीज़ल या जलने की गंध आए, तो जंप स्टार्ट न करें।
+      - en: Will not start? Do not push-start. Jump start only if they agree, and never with a swollen or leaking battery or a gas, fuel or burning smell. It does not repair the charging.
+        hi: स्टार्ट नहीं हो रही? धक्के से स्टार्ट न करें। वे हाँ कहें तभी जंप स्टार्ट करें। बैटरी फूली हो या रिस रही हो, या गैस, पेट्रोल-डीज़ल या जलने की गंध आए, तो जंप स्टार्ट कभी न करें। उससे चार्जिंग ठीक नहीं होती।
       - en: Have the alternator, belt and wiring tested today, before you buy a battery. A lamp that goes out on a restart does not mean the fault is repaired.
         hi: नई बैटरी लेने से पहले आज ही अल्टरनेटर, बेल्ट और वायरिंग की जाँच कराएँ। दोबारा स्टार्ट करने पर बत्ती बुझने का मतलब यह नहीं कि खराबी ठीक हो गई।
     ev:
@@ -55,8 +55,8 @@ states:
           hi: सबको उतारें, चाबी साथ लें और ट्रैफ़िक से दूर खड़े हों। लॉक और शीशे काम करना बंद कर सकते हैं।
         - en: Call the roadside helpline. Say that the 12V battery of an electric car is not charging. If it must be moved, ask for a flatbed truck.
           hi: रोडसाइड हेल्पलाइन को फ़ोन करें। बताएँ कि इलेक्ट्रिक गाड़ी की 12V बैटरी चार्ज नहीं हो रही। गाड़ी ले जानी पड़े तो फ़्लैटबेड ट्रक मँगाएँ।
-        - en: If the car will not switch on, ask them to jump start the 12V battery as the manual shows. Do not drive if the lamp stays on with READY.
-          hi: गाड़ी ऑन न हो, तो उनसे मैनुअल के तरीके से 12V बैटरी जंप स्टार्ट कराएँ। READY के साथ भी बत्ती जली रहे, तो गाड़ी न चलाएँ।
+        - en: If the car will not switch on, tell the helpline. Do not jump start it, as some makers forbid this. Do not drive if the lamp stays on with READY.
+          hi: गाड़ी ऑन न हो, तो हेल्पलाइन को बताएँ। जंप स्टार्ट न करें, क्योंकि कुछ कंपनियाँ इसे मना करती हैं। READY के साथ भी बत्ती जली रहे, तो गाड़ी न चलाएँ।
         - en: Even if the lamp goes out, have the 12V battery and its charger (the DC-DC converter) tested today.
           hi: बत्ती बुझ जाए तब भी आज ही 12V बैटरी और उसके चार्जर (DC-DC कन्वर्टर) की जाँच कराएँ।
 keywords:

@@ -28,8 +28,8 @@ states:
         hi: सुरक्षित हो तो बोनट खोलें। छोटी पारदर्शी डिब्बी में ढक्कन खोले बिना लेवल देखें। वह अक्सर आगे के शीशे के पास होती है। गरम हिस्सों से दूर रहें।
       - en: 'Look for wet patches under the car and near each wheel. Do not touch the fluid: it harms skin and eyes.'
         hi: 'गाड़ी के नीचे और हर पहिये के पास गीलापन देखें। फ़्लूइड न छुएँ: उससे त्वचा और आँखों को नुकसान होता है।'
-      - en: Call the roadside helpline for a tow truck, not a rope tow. Topping up may put the lamp out, but it does not stop a leak.
-        hi: रोडसाइड हेल्पलाइन से टो ट्रक बुलाएँ, रस्सी से टो न कराएँ। फ़्लूइड भरने से बत्ती बुझ सकती है, पर लीक नहीं रुकती।
+      - en: Call the roadside helpline for a flatbed truck, not a rope tow. Topping up may put the lamp out, but it does not stop a leak.
+        hi: रोडसाइड हेल्पलाइन से फ़्लैटबेड ट्रक मँगाएँ, रस्सी से टो न कराएँ। फ़्लूइड भरने से बत्ती बुझ सकती है, पर लीक नहीं रुकती।
       - en: Ask the workshop to find where the fluid went, and to check the pads, before you drive again.
         hi: दोबारा चलाने से पहले वर्कशॉप से पता कराएँ कि फ़्लूइड कहाँ गया, और पैड भी जँचवाएँ।
 keywords:

@@ -136,8 +136,8 @@ states:
         hi: चलते समय हैंडब्रेक थोड़ा लगा रह गया था? पैर ब्रेक पर रखकर P या न्यूट्रल में स्टार्ट करें और हैंडब्रेक पूरा हटाएँ। आगे तभी बढ़ें जब बत्ती बुझ जाए, पेडल टाइट हो और जलने की बू न आए।
       - en: Otherwise keep the handbrake on and the car off. If safe, look at the brake fluid tank under the bonnet and for wet patches near each wheel. Fluid below MIN means a leak or worn pads.
         hi: वरना हैंडब्रेक लगाकर गाड़ी बंद रखें। सुरक्षित हो तो बोनट के नीचे ब्रेक फ़्लूइड की डिब्बी और हर पहिये के पास गीलापन देखें। फ़्लूइड MIN से नीचे हो तो लीक है या पैड घिसे हैं।
-      - en: 'Call the roadside helpline for a tow truck, even if the fluid looks full. Do not accept a rope tow: it needs working brakes.'
-        hi: 'फ़्लूइड पूरा दिखे तब भी रोडसाइड हेल्पलाइन से टो ट्रक बुलाएँ। रस्सी से टो न कराएँ: उसमें ब्रेक का ठीक होना ज़रूरी है।'
+      - en: 'Call the roadside helpline for a flatbed truck, even if the fluid looks full. Do not accept a rope tow: it needs working brakes.'
+        hi: 'फ़्लूइड पूरा दिखे तब भी रोडसाइड हेल्पलाइन से फ़्लैटबेड ट्रक मँगाएँ। रस्सी से टो न कराएँ: उसमें ब्रेक का ठीक होना ज़रूरी है।'
       - en: Tell the workshop how the pedal felt and what you saw. A lamp that comes and goes on bends, or clears on a restart, is not repaired.
         hi: वर्कशॉप को बताएँ कि पेडल कैसा लगा और आपने क्या देखा। बत्ती मोड़ पर आए-जाए या दोबारा स्टार्ट करने पर बुझ जाए, तब भी खराबी ठीक नहीं हुई है।
     ev:

@@ -80,8 +80,8 @@ states:
         hi: हैज़र्ड लाइट जलाएँ और सबको ट्रैफ़िक से दूर ले जाएँ। धुआँ या लपटें दिखें, या गैस की गंध आए, तो काफ़ी दूर जाकर 112 पर फ़ोन करें।
       - en: Did it begin after deep water or a fuel fill, or do you smell fuel or burning? Do not restart. Call the roadside helpline.
         hi: यह गहरे पानी से निकलने या तेल भरवाने के बाद शुरू हुआ, या पेट्रोल-डीज़ल या जलने की गंध है? दोबारा स्टार्ट न करें। रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: If none of these apply, let the car cool and start it once. If the lamp flashes again or the engine shakes, switch off and get a tow.
-        hi: इनमें से कुछ न हो, तो गाड़ी ठंडी होने दें और एक बार स्टार्ट करें। बत्ती फिर जले-बुझे या इंजन काँपे, तो बंद करके टो कराएँ।
+      - en: If none of these apply, let the car cool and start it once. If the lamp flashes again or the engine shakes, switch off and call the helpline for a tow.
+        hi: इनमें से कुछ न हो, तो गाड़ी ठंडी होने दें और एक बार स्टार्ट करें। बत्ती फिर जले-बुझे या इंजन काँपे, तो बंद करके हेल्पलाइन से टो मँगाएँ।
       - en: If it runs smoothly with no flashing, drive slowly to the nearest workshop. The fault is not repaired, so stop if the flashing returns.
         hi: इंजन ठीक चले और बत्ती जले-बुझे नहीं, तो धीरे-धीरे सबसे पास की वर्कशॉप जाएँ। खराबी ठीक नहीं हुई है, इसलिए बत्ती फिर जले-बुझे तो रुकें।
       - en: Tell the workshop that the lamp was flashing. Ask them to scan for a misfire and to check the catalytic converter in the exhaust.

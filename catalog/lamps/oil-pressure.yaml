@@ -26,8 +26,8 @@ states:
         hi: जिस तरफ़ ट्रैफ़िक न हो, उधर से देखें कि गाड़ी के नीचे ऑयल तो नहीं टपक रहा। लीक हो तो इंजन स्टार्ट न करें। टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें।
       - en: No leak? Open the bonnet and keep your hands away from hot parts and the fan. Pull out the dipstick, the rod with a ring handle. Wipe it, push it fully in, pull it out and read the level.
         hi: लीक नहीं है? बोनट खोलें और हाथ गरम हिस्सों और पंखे से दूर रखें। छल्ले वाली छड़ (डिपस्टिक) निकालें। पोंछें, पूरी अंदर डालें, फिर निकालकर लेवल देखें।
-      - en: Low? Add the oil your manual names, a little at a time, not above the top mark. If the level was fine or you have no oil, do not start. Get a tow.
-        hi: ऑयल कम है? मैनुअल में लिखा ऑयल थोड़ा-थोड़ा डालें, ऊपर के निशान से ज़्यादा नहीं। लेवल पहले से ठीक था या ऑयल पास नहीं है, तो स्टार्ट न करें। टो कराएँ।
+      - en: Low? Add the oil your manual names, a little at a time, not above the top mark. If the level was fine or you have no oil, do not start. Call the helpline for a tow.
+        hi: ऑयल कम है? मैनुअल में लिखा ऑयल थोड़ा-थोड़ा डालें, ऊपर के निशान से ज़्यादा नहीं। लेवल पहले से ठीक था या ऑयल पास नहीं है, तो स्टार्ट न करें। हेल्पलाइन से टो मँगाएँ।
       - en: Topped up? Ask the roadside helpline before you start. If the lamp then stays on or the engine rattles, switch off at once and get a tow. Otherwise drive gently to the nearest workshop.
         hi: ऑयल डाल दिया? स्टार्ट करने से पहले रोडसाइड हेल्पलाइन से पूछ लें। स्टार्ट करने पर बत्ती जली रहे या इंजन खड़खड़ाए, तो तुरंत बंद करके टो कराएँ। वरना आराम से सबसे पास की वर्कशॉप जाएँ।
 keywords:

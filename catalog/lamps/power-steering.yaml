@@ -41,8 +41,8 @@ states:
         hi: फिर स्टार्ट करें और चलने से पहले स्टीयरिंग दोनों तरफ़ घुमाएँ। हमेशा की तरह घूमे, तभी आगे बढ़ें।
       - en: Go straight to a workshop, avoiding high speed and ghat roads. A lamp that clears on a restart does not prove that the fault is gone.
         hi: तेज़ रफ़्तार और घाट की सड़कों से बचते हुए सीधे वर्कशॉप जाएँ। दोबारा स्टार्ट करने पर बत्ती बुझने का मतलब यह नहीं कि खराबी चली गई।
-      - en: Ask them to test the 12 V battery, the steering fuse and the wiring first. Mention any jump start, deep water or signs of rats.
-        hi: पहले 12 V बैटरी, स्टीयरिंग का फ़्यूज़ और तार जाँचने को कहें। जंप स्टार्ट किया हो, गहरे पानी से निकले हों या चूहों के निशान दिखे हों तो बताएँ।
+      - en: Ask them to test the 12 V battery, the steering fuse and the wiring first. Mention any flat battery, deep water or signs of rats.
+        hi: पहले 12 V बैटरी, स्टीयरिंग का फ़्यूज़ और तार जाँचने को कहें। बैटरी डाउन हुई हो, गहरे पानी से निकले हों या चूहों के निशान दिखे हों तो बताएँ।
   - id: power-steering-heavy
     severity: stop
     color: red
@@ -73,8 +73,8 @@ states:
         hi: सुरक्षित हो तो देखें कि आगे का टायर बैठा तो नहीं, या आगे नीचे कुछ चिकना तो नहीं टपक रहा। दोनों से स्टीयरिंग भारी हो सकता है। इनमें से कुछ भी हो तो गाड़ी न चलाएँ। रोडसाइड हेल्पलाइन को फ़ोन करें।
       - en: If you find neither, wait a few minutes and start the car once. Turn the steering both ways while standing still.
         hi: दोनों में से कुछ न मिले तो कुछ मिनट रुककर गाड़ी एक बार स्टार्ट करें। खड़ी गाड़ी में स्टीयरिंग दोनों तरफ़ घुमाएँ।
-      - en: If it is still heavy or jerky, or this lamp or the red battery lamp stays lit, switch off. Call the roadside helpline for a tow truck, not a rope tow.
-        hi: अब भी भारी हो या झटका दे, या यह बत्ती या बैटरी की लाल बत्ती जलती रहे, तो गाड़ी बंद करें। रोडसाइड हेल्पलाइन से टो ट्रक बुलाएँ, रस्सी से टो न कराएँ।
+      - en: If it is still heavy or jerky, or this lamp or the red battery lamp stays lit, switch off. Call the roadside helpline for a flatbed truck, not a rope tow.
+        hi: अब भी भारी हो या झटका दे, या यह बत्ती या बैटरी की लाल बत्ती जलती रहे, तो गाड़ी बंद करें। रोडसाइड हेल्पलाइन से फ़्लैटबेड ट्रक मँगाएँ, रस्सी से टो न कराएँ।
       - en: If the lamp is out and the steering turns easily again, drive slowly to the nearest workshop. It is not repaired, and can fail again in a turn.
         hi: बत्ती बुझ जाए और स्टीयरिंग फिर हल्का हो जाए तो धीरे चलाकर सबसे पास की वर्कशॉप जाएँ। खराबी ठीक नहीं हुई है, और मोड़ पर फिर आ सकती है।
 keywords:
