@@ -25,8 +25,8 @@ states:
     steps:
       - en: If it lit after deep water, switch off once you are clear of the water. Do not restart. Call the roadside helpline.
         hi: बत्ती गहरे पानी के बाद जली हो, तो पानी से बाहर आते ही इंजन बंद करें। दोबारा स्टार्ट न करें। रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Otherwise drive on with a light foot, and stay back from the dust of trucks.
-        hi: वरना एक्सेलरेटर हल्का रखकर चलते रहें, और ट्रकों की धूल से दूर रहें।
+      - en: Not been through deep water? Drive on with a light foot, and stay back from the dust of trucks.
+        hi: गहरे पानी से नहीं निकले हैं? एक्सेलरेटर हल्का रखकर चलते रहें, और ट्रकों की धूल से दूर रहें।
       - en: Ask a workshop to check the engine air filter and its pipe, and to replace a wet or choked filter. This is not the AC filter.
         hi: वर्कशॉप में इंजन का एयर फ़िल्टर और उसका पाइप दिखवाएँ, और गीला या जाम फ़िल्टर बदलवाएँ। यह AC वाला फ़िल्टर नहीं है।
 keywords:

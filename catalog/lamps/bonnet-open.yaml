@@ -24,8 +24,8 @@ states:
     steps:
       - en: Turn on the hazard lights and apply the handbrake. If you see smoke or steam, leave the bonnet down and get everyone far away. Call 112 for smoke, or the roadside helpline for steam.
         hi: हैज़र्ड लाइट चालू करें और हैंडब्रेक लगाएँ। धुआँ या भाप दिखे तो बोनट नीचे ही रहने दें और सबको दूर ले जाएँ। धुआँ हो तो 112 पर, भाप हो तो रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Otherwise watch for traffic and open the bonnet. Remove any cloth or tool near the latch, keeping clear of hot parts.
-        hi: ऐसा न हो तो ट्रैफ़िक का ध्यान रखते हुए बोनट खोलें। गरम हिस्सों से बचते हुए, लॉक के पास पड़ा कपड़ा या औज़ार हटाएँ।
+      - en: No smoke or steam? Watch for traffic and open the bonnet. Remove any cloth or tool near the latch, keeping clear of hot parts.
+        hi: धुआँ या भाप नहीं है? ट्रैफ़िक का ध्यान रखते हुए बोनट खोलें। गरम हिस्सों से बचते हुए, लॉक के पास पड़ा कपड़ा या औज़ार हटाएँ।
       - en: 'Shut it firmly, with your fingers clear, until it clicks. Pull up on its front edge: it must not lift.'
         hi: 'उँगलियाँ बचाकर बोनट ठीक से बंद करें, कि खट की आवाज़ आए। अगला किनारा ऊपर खींचकर देखें: वह उठना नहीं चाहिए।'
       - en: If it is locked tight, drive on. If the lamp stays lit even so, go slowly and have the latch and its switch checked today.

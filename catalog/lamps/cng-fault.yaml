@@ -25,8 +25,8 @@ states:
     steps:
       - en: Gas smell, hissing or a leak message? Stop in the open, switch off and get everyone out. Call 112 from far away.
         hi: गैस की गंध, सूँ-सूँ की आवाज़ या लीक का मैसेज है? खुली जगह में रुकें, गाड़ी बंद करें और सबको बाहर निकालें। दूर जाकर 112 पर फ़ोन करें।
-      - en: If not, press the CNG switch to change to petrol. Check that you have enough petrol.
-        hi: ऐसा नहीं है तो CNG स्विच दबाकर गाड़ी पेट्रोल पर करें। देख लें कि पेट्रोल काफ़ी है।
+      - en: No gas smell, hissing or leak message? Press the CNG switch to change to petrol. Check that you have enough petrol.
+        hi: गैस की गंध, सूँ-सूँ की आवाज़ या लीक का मैसेज नहीं है? CNG स्विच दबाकर गाड़ी पेट्रोल पर करें। देख लें कि पेट्रोल काफ़ी है।
       - en: Just filled up, or the car will not start? Park, switch off and shut the fuel cap and lid firmly. Some cars do not start with the lid open.
         hi: अभी गैस भरवाई है, या गाड़ी स्टार्ट नहीं हो रही? गाड़ी खड़ी करके बंद करें और फ़्यूल की कैप और ढक्कन ठीक से लगाएँ। ढक्कन खुला हो तो कुछ गाड़ियाँ स्टार्ट नहीं होतीं।
       - en: If the lid was not the cause, go to an authorised CNG workshop today, on petrol. A warning that clears on a restart is not repaired.

@@ -22,8 +22,8 @@ states:
     steps:
       - en: Gas smell, hissing or a sudden drop in gas? Stop in the open, switch off and get everyone out. From far away, call 112 for a smell or hissing, or else the roadside helpline.
         hi: गैस की गंध या सूँ-सूँ की आवाज़ है, या गैस अचानक घटी है? खुली जगह में रुकें, गाड़ी बंद करें और सबको बाहर निकालें। दूर जाकर, गंध या आवाज़ हो तो 112 पर, वरना रोडसाइड हेल्पलाइन पर फ़ोन करें।
-      - en: If not, look at the petrol gauge. If that is low too, go to the nearest petrol pump now.
-        hi: ऐसा नहीं है तो पेट्रोल का मीटर देखें। वह भी कम है तो अभी सबसे पास के पेट्रोल पंप पर जाएँ।
+      - en: No gas smell, hissing or sudden drop? Look at the petrol gauge. If that is low too, go to the nearest petrol pump now.
+        hi: गैस की गंध या सूँ-सूँ की आवाज़ नहीं है, और गैस अचानक नहीं घटी? पेट्रोल का मीटर देखें। वह भी कम है तो अभी सबसे पास के पेट्रोल पंप पर जाएँ।
       - en: Change to petrol before you overtake or climb a ghat road. The engine can jerk as the gas runs out.
         hi: ओवरटेक करने या घाट चढ़ने से पहले गाड़ी पेट्रोल पर कर लें। गैस खत्म होते समय इंजन झटका दे सकता है।
       - en: At the CNG station, switch off and get everyone out before filling. Shut the fuel lid fully afterwards.

@@ -59,8 +59,8 @@ states:
     steps:
       - en: Gas smell, hissing or a leak message? Stop in the open, switch off and get everyone out. Call 112 from far away.
         hi: गैस की गंध, सूँ-सूँ की आवाज़ या लीक का मैसेज है? खुली जगह में रुकें, गाड़ी बंद करें और सबको बाहर निकालें। दूर जाकर 112 पर फ़ोन करें।
-      - en: If not, choose petrol with the CNG switch. Check both gauges, and fill whichever is low.
-        hi: ऐसा नहीं है तो CNG स्विच से पेट्रोल चुनें। दोनों मीटर देखें और जो कम हो वह भरवाएँ।
+      - en: No gas smell, hissing or leak message? Choose petrol with the CNG switch. Check both gauges, and fill whichever is low.
+        hi: गैस की गंध, सूँ-सूँ की आवाज़ या लीक का मैसेज नहीं है? CNG स्विच से पेट्रोल चुनें। दोनों मीटर देखें और जो कम हो वह भरवाएँ।
       - en: At a safe place, switch off and check that the fuel lid is fully shut.
         hi: सुरक्षित जगह पर गाड़ी बंद करके देखें कि फ़्यूल का ढक्कन पूरा बंद है।
       - en: Still flashing with gas in the cylinder? Go to a CNG workshop today, on petrol. Say that the car does not change to gas.

@@ -27,8 +27,8 @@ states:
     steps:
       - en: If diesel and AdBlue were mixed up, stop, keep the ignition off and call the roadside helpline for a tow.
         hi: डीज़ल या AdBlue गलत टंकी में पड़ गया हो, तो रुकें, इग्निशन बंद रखें और टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Otherwise read the kilometres left, and drive to an authorised workshop well within that distance.
-        hi: वरना बचे हुए किलोमीटर देखें, और उनके खत्म होने से काफ़ी पहले कंपनी की वर्कशॉप पहुँचें।
+      - en: If diesel and AdBlue were not mixed up, read the kilometres left, and drive to an authorised workshop well within that distance.
+        hi: डीज़ल या AdBlue गलत टंकी में न पड़ा हो, तो बचे हुए किलोमीटर देखें, और उनके खत्म होने से काफ़ी पहले कंपनी की वर्कशॉप पहुँचें।
       - en: If the count is at or near 0, turn off auto start-stop and do not switch off until you are there. But do stop and switch off for smoke, or a red oil or heat warning.
         hi: गिनती 0 पर या उसके पास हो, तो ऑटो स्टार्ट-स्टॉप बंद करें और वहाँ पहुँचने तक इंजन बंद न करें। पर धुआँ दिखे, या ऑयल या टेंपरेचर की लाल चेतावनी जले, तो रुककर इंजन ज़रूर बंद करें।
       - en: Show them the can or bill from the last refill. Ask them to test the liquid and its sensor.

@@ -27,8 +27,8 @@ states:
         hi: बाईं लेन में आएँ और AC बंद करें। चौराहों और मोड़ों पर रास्ता ज़्यादा खाली होने का इंतज़ार करें।
       - en: Park somewhere safe. If the engine shakes or runs hot, or a red warning such as the oil can is lit, switch off and call the roadside helpline.
         hi: सुरक्षित जगह गाड़ी खड़ी करें। इंजन काँपे या ज़्यादा गरम हो, या कोई भी लाल चेतावनी (जैसे ऑयल की कुप्पी) जली हो, तो इंजन बंद करके रोडसाइड हेल्पलाइन को फ़ोन करें।
-      - en: Otherwise drive slowly to the nearest workshop. If the route has an expressway or a ghat road, call the helpline for a tow instead.
-        hi: वरना धीरे-धीरे सबसे पास की वर्कशॉप जाएँ। रास्ते में एक्सप्रेसवे या घाट पड़ता हो, तो चलाने के बजाय हेल्पलाइन से टो मँगाएँ।
+      - en: No shaking, overheating or red warning? Drive slowly to the nearest workshop. If the route has an expressway or a ghat road, call the helpline for a tow instead.
+        hi: इंजन न काँप रहा है, न ज़्यादा गरम है, और कोई लाल चेतावनी नहीं है? धीरे-धीरे सबसे पास की वर्कशॉप जाएँ। रास्ते में एक्सप्रेसवे या घाट पड़ता हो, तो चलाने के बजाय हेल्पलाइन से टो मँगाएँ।
       - en: Ask for a fault code scan, and say what you were doing when the power dropped. Power that returns after a restart does not mean it is repaired.
         hi: फ़ॉल्ट कोड स्कैन कराएँ, और बताएँ कि पावर घटते समय गाड़ी कैसे चला रहे थे। दोबारा स्टार्ट करने पर पावर लौटने का मतलब यह नहीं कि खराबी ठीक हो गई।
 keywords:

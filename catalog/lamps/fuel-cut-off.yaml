@@ -28,8 +28,8 @@ states:
         hi: टक्कर हुई हो, या कोई टूट-फूट या गाड़ी के नीचे गीला धब्बा दिखे, तो गाड़ी बंद रहने दें। टो के लिए रोडसाइड हेल्पलाइन को फ़ोन करें।
       - en: Only a jolt, with no damage, leak or smell? Reset the fuel cut-off as your manual shows. The method differs by car, and the roadside helpline can guide you.
         hi: सिर्फ़ झटका लगा, और कोई टूट-फूट, लीक या गंध नहीं है? मैनुअल के तरीके से फ़्यूल कट-ऑफ़ रीसेट करें। तरीका हर गाड़ी में अलग है, रोडसाइड हेल्पलाइन बता सकती है।
-      - en: After starting, check again for a leak or smell, and switch off if there is one. If not, drive gently to a workshop today to have the fuel pipes and underside checked.
-        hi: स्टार्ट करके लीक और गंध फिर जाँचें, और कुछ मिले तो इंजन बंद करें। न मिले, तो आज ही आराम से वर्कशॉप जाकर तेल के पाइप और गाड़ी का निचला हिस्सा दिखवाएँ।
+      - en: After starting, check again for a leak or smell, and switch off if there is one. With no leak or smell, drive gently to a workshop today to have the fuel pipes and underside checked.
+        hi: स्टार्ट करके लीक और गंध फिर जाँचें, और कुछ मिले तो इंजन बंद करें। लीक या गंध न हो, तो आज ही आराम से वर्कशॉप जाकर तेल के पाइप और गाड़ी का निचला हिस्सा दिखवाएँ।
 keywords:
   names:
     [

@@ -25,8 +25,8 @@ states:
     steps:
       - en: If it lit just after a fill, the engine jerks or you smell diesel, stop safely, switch off and call the roadside helpline. The diesel may be bad or leaking.
         hi: बत्ती डीज़ल भरवाते ही जली हो, इंजन झटके ले या डीज़ल की गंध आए, तो सुरक्षित जगह रुकें, इंजन बंद करें और रोडसाइड हेल्पलाइन को फ़ोन करें। हो सकता है डीज़ल खराब हो या लीक हो रहा हो।
-      - en: Otherwise drive to the nearest workshop. Avoid overtaking and steep climbs.
-        hi: वरना सबसे पास की वर्कशॉप जाएँ। ओवरटेक और खड़ी चढ़ाई से बचें।
+      - en: No recent fill, jerking or diesel smell? Drive to the nearest workshop. Avoid overtaking and steep climbs.
+        hi: अभी डीज़ल नहीं भरवाया, और झटके या डीज़ल की गंध भी नहीं है? सबसे पास की वर्कशॉप जाएँ। ओवरटेक और खड़ी चढ़ाई से बचें।
       - en: Ask them to drain any water and to replace a blocked filter. If the new one blocks soon, have the tank cleaned.
         hi: पानी हो तो निकलवाएँ और जाम फ़िल्टर बदलवाएँ। नया भी जल्दी जाम हो, तो टंकी साफ़ कराएँ।
       - en: If it will not start in freezing weather, let the car warm in the sun or call the roadside helpline. Do not heat the tank or filter with a flame.

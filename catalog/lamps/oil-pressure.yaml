@@ -28,8 +28,8 @@ states:
         hi: लीक नहीं है? बोनट खोलें और हाथ गरम हिस्सों और पंखे से दूर रखें। छल्ले वाली छड़ (डिपस्टिक) निकालें। पोंछें, पूरी अंदर डालें, फिर निकालकर लेवल देखें।
       - en: Low? Add the oil your manual names, a little at a time, not above the top mark. If the level was fine or you have no oil, do not start. Call the helpline for a tow.
         hi: ऑयल कम है? मैनुअल में लिखा ऑयल थोड़ा-थोड़ा डालें, ऊपर के निशान से ज़्यादा नहीं। लेवल पहले से ठीक था या ऑयल पास नहीं है, तो स्टार्ट न करें। हेल्पलाइन से टो मँगाएँ।
-      - en: Topped up? Ask the roadside helpline before you start. If the lamp then stays on or the engine rattles, switch off at once and get a tow. Otherwise drive gently to the nearest workshop.
-        hi: ऑयल डाल दिया? स्टार्ट करने से पहले रोडसाइड हेल्पलाइन से पूछ लें। स्टार्ट करने पर बत्ती जली रहे या इंजन खड़खड़ाए, तो तुरंत बंद करके टो कराएँ। वरना आराम से सबसे पास की वर्कशॉप जाएँ।
+      - en: Topped up? Start only if the helpline agrees. Lamp still on or engine rattling? Switch off at once and get a tow. Lamp out and no rattle? Drive gently to the nearest workshop.
+        hi: ऑयल डाल दिया? हेल्पलाइन हाँ कहे, तभी स्टार्ट करें। बत्ती जली रहे या इंजन खड़खड़ाए, तो तुरंत बंद करके टो कराएँ। बत्ती बुझ जाए और इंजन न खड़खड़ाए, तो आराम से सबसे पास की वर्कशॉप जाएँ।
 keywords:
   names:
     [

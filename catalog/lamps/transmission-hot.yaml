@@ -24,8 +24,8 @@ states:
         hi: 'हैज़र्ड लाइट जलाएँ, हैंडब्रेक लगाएँ और गियर P में डालें (P न हो तो N)। धुआँ, लीक या इंजन गरम होने की चेतावनी नहीं है? इंजन तुरंत फिर स्टार्ट करें: खड़ी गाड़ी में चालू इंजन गियरबॉक्स को ठंडा करता है।'
       - en: If there is smoke, a leak or an engine heat warning, leave the engine off. Get everyone away from the car and the traffic. Call the roadside helpline, or 112 for fire.
         hi: धुआँ, लीक या इंजन गरम होने की चेतावनी हो तो इंजन बंद ही रखें। सबको गाड़ी और ट्रैफ़िक से दूर करें। रोडसाइड हेल्पलाइन को फ़ोन करें, आग लगे तो 112 पर।
-      - en: Otherwise let it idle in the open air, without pressing the accelerator. Wait several minutes at least, and until the warning clears. Some cars show the waiting time.
-        hi: वरना खुली हवा में, बिना रेस दिए इंजन चलने दें। कम से कम कुछ मिनट, और चेतावनी हटने तक रुकें। कुछ गाड़ियाँ इंतज़ार का समय दिखाती हैं।
+      - en: No smoke, leak or engine heat warning? Idle in the open air, foot off the accelerator. Wait several minutes at least, and until the gearbox warning clears. Some cars show the waiting time.
+        hi: धुआँ, लीक या इंजन गरम होने की चेतावनी न हो, तभी खुली हवा में, बिना रेस दिए इंजन चलने दें। कम से कम कुछ मिनट, और गियरबॉक्स की चेतावनी हटने तक रुकें। कुछ गाड़ियाँ इंतज़ार का समय दिखाती हैं।
       - en: Once it clears, tell the workshop by phone and drive on gently. In an uphill jam, wait on the brake until a good gap opens, then move in one go.
         hi: चेतावनी हट जाए तो वर्कशॉप को फ़ोन पर बताएँ और आराम से चलें। चढ़ाई के जाम में आगे अच्छी जगह बनने तक ब्रेक दबाकर रुकें, फिर एक बार में बढ़ें।
       - en: If it does not clear or comes back, or the gears slip, call the roadside helpline for a flatbed truck. Have the gearbox oil and clutch checked.

@@ -25,8 +25,8 @@ states:
     steps:
       - en: If it lit just after a fill or the engine runs badly, stop safely and switch off. Do not restart. Call the roadside helpline, since the tank may need draining.
         hi: बत्ती डीज़ल भरवाते ही जली हो या इंजन ठीक न चले, तो सुरक्षित जगह रुककर इंजन बंद करें। दोबारा स्टार्ट न करें। रोडसाइड हेल्पलाइन को फ़ोन करें, क्योंकि टंकी खाली करानी पड़ सकती है।
-      - en: Otherwise drive gently to the nearest workshop. If none is close, call the roadside helpline rather than drive far.
-        hi: वरना आराम से सबसे पास की वर्कशॉप जाएँ। पास में कोई न हो, तो दूर तक चलाने के बजाय रोडसाइड हेल्पलाइन को फ़ोन करें।
+      - en: No recent fill, and the engine runs well? Drive gently to the nearest workshop. If none is close, call the roadside helpline rather than drive far.
+        hi: अभी डीज़ल नहीं भरवाया, और इंजन ठीक चल रहा है? आराम से सबसे पास की वर्कशॉप जाएँ। पास में कोई न हो, तो दूर तक चलाने के बजाय रोडसाइड हेल्पलाइन को फ़ोन करें।
       - en: Ask them to drain the water and check the filter. Do not loosen fuel pipes yourself, as the diesel can be under very high pressure.
         hi: उनसे पानी निकलवाएँ और फ़िल्टर दिखवाएँ। डीज़ल के पाइप खुद ढीले न करें, उनमें बहुत ज़्यादा प्रेशर हो सकता है।
       - en: If the lamp returns soon, have the tank cleaned and change where you buy diesel. Keep the fuel bill and a sample for a complaint.
