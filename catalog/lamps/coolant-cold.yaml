@@ -93,7 +93,7 @@ keywords:
       anchor,
       thermometer with C,
     ]
-  messages: [COOL, COLD, engine warming up]
+  messages: [COOL, COLD, C, engine warming up]
   symptoms:
     [
       morning start,

@@ -5,6 +5,7 @@ import { splitIntoWords, stemWord } from './words';
 
 /** Synonym groups that describe how a lamp is lit, not which lamp it is. */
 const STATE_WORDS = ['flashing', 'steady'];
+const MAX_STOP_WORD_PREFIX_LENGTH = 3;
 
 export interface ParsedQuery {
   /** True for blank text, and for text whose words are all stop words. */
@@ -14,12 +15,18 @@ export interface ParsedQuery {
   words: string[];
   /** The terms of every word that is not a stop word or a color. */
   terms: string[];
+  /** The only word, when it is probably unfinished: one letter, or a stop word such as "ke" (key). */
+  prefix: string | null;
 }
 
 export interface Analyzer {
   /** Returns the index term of a normalized word: its stem, or its synonym group's. */
   getTerm(word: string): string;
   parseQuery(query: string): ParsedQuery;
+}
+
+function getOnlyWord(words: string[], maxLength: number): string | null {
+  return words.length === 1 && words[0].length <= maxLength ? words[0] : null;
 }
 
 export function createAnalyzer({ stopWords, synonyms }: SearchVocabulary): Analyzer {
@@ -44,11 +51,16 @@ export function createAnalyzer({ stopWords, synonyms }: SearchVocabulary): Analy
   function parseQuery(query: string): ParsedQuery {
     const allWords = splitIntoWords(query.slice(0, MAX_INPUT_LENGTH));
     const words = allWords.filter((word) => !stopWordSet.has(word));
+    const lampWords = words.filter((word) => !isInGroup(word, [...LIT_COLORS, ...STATE_WORDS]));
     return {
       isEmpty: query.trim() === '' || (allWords.length > 0 && words.length === 0),
       colors: LIT_COLORS.filter((color) => words.map(getHeadWord).includes(color)),
-      words: words.filter((word) => !isInGroup(word, [...LIT_COLORS, ...STATE_WORDS])),
+      words: lampWords,
       terms: words.filter((word) => !isInGroup(word, LIT_COLORS)).map(getTerm),
+      prefix:
+        words.length > 0
+          ? getOnlyWord(lampWords, 1)
+          : getOnlyWord(allWords, MAX_STOP_WORD_PREFIX_LENGTH),
     };
   }
 

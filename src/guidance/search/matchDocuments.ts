@@ -1,6 +1,6 @@
 import type { LitColor } from '../../types/guidance';
 import type { ParsedQuery } from './analyzer';
-import { scoreDocuments, type ScoredDocument } from './scoring';
+import { PREVALENCE_WEIGHTS, scoreDocuments, type ScoredDocument } from './scoring';
 import type { IndexedDocument, SearchIndex } from './searchIndex';
 
 /** Loose matches scoring below this share of the best score are dropped. */
@@ -34,6 +34,13 @@ function matchPhrase(
   return scoreDocuments(index, containingDocuments, catalogSpelling.split(' '));
 }
 
+/** A short prefix starts some keyword of nearly every lamp, so it is matched against names only. */
+function matchNamePrefix(documents: IndexedDocument[], prefix: string): ScoredDocument[] {
+  return documents
+    .filter(({ names }) => names.some((name) => ` ${name}`.includes(` ${prefix}`)))
+    .map((document) => ({ document, score: PREVALENCE_WEIGHTS[document.prevalenceRank] }));
+}
+
 function matchWords(
   index: SearchIndex,
   documents: IndexedDocument[],
@@ -58,18 +65,25 @@ function filterByColor(matches: ScoredDocument[], colors: LitColor[]): ScoredDoc
   );
 }
 
-/** Returns the documents matching `query`, which must have at least one word, in any order. */
+function selectBestMatches(matches: ScoredDocument[], colors: LitColor[]): ScoredDocument[] {
+  return filterByColor(matches, colors)
+    .sort((a, b) => b.score - a.score)
+    .slice(0, MAX_LOOSE_MATCH_COUNT);
+}
+
+/** Returns the documents matching `query`, in any order. */
 export function matchDocuments(
   index: SearchIndex,
   documents: IndexedDocument[],
-  { words, colors }: ParsedQuery,
+  { words, colors, prefix }: ParsedQuery,
 ): ScoredDocument[] {
-  // A single letter is the start of a word being typed, not a phrase.
-  const phraseMatches = words.join('').length > 1 ? matchPhrase(index, documents, words) : [];
+  const nameMatches = prefix === null ? [] : matchNamePrefix(documents, prefix);
+  if (nameMatches.length > 0 || words.length === 0) {
+    return selectBestMatches(nameMatches, colors);
+  }
+  const phraseMatches = prefix === null ? matchPhrase(index, documents, words) : [];
   if (phraseMatches.length > 0) {
     return filterByColor(phraseMatches, colors);
   }
-  return filterByColor(matchWords(index, documents, words), colors)
-    .sort((a, b) => b.score - a.score)
-    .slice(0, MAX_LOOSE_MATCH_COUNT);
+  return selectBestMatches(matchWords(index, documents, words), colors);
 }

@@ -4,7 +4,7 @@ import type { IndexedDocument, SearchIndex } from './searchIndex';
 import { searchTerm } from './searchTerm';
 
 /** Indexed by `prevalenceRank`. */
-const PREVALENCE_WEIGHTS = [1.25, 1.12, 1];
+export const PREVALENCE_WEIGHTS = [1.25, 1.12, 1];
 const MIN_COMPOUND_PART_LENGTH = 4;
 /** A query is nonsense when no document matches this share of its terms. */
 const MIN_MATCHED_TERM_SHARE = 1 / 3;

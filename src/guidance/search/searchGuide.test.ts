@@ -14,6 +14,8 @@ test.each([
   ['yellow helicopter', 'petrol', 'check-engine'],
   ['(!)', 'petrol', 'brake-system'],
   ['(_!_)', 'petrol', 'tyre-pressure'],
+  ['blue C', 'petrol', 'coolant-cold'],
+  ['C', 'petrol', 'coolant-cold'],
   ['green A', 'petrol', 'idle-stop'],
   ['chek engin', 'petrol', 'check-engine'],
   ['dor opn', 'petrol', 'door-open'],
@@ -47,6 +49,20 @@ test.each([
   ['धुआँ', 'धुआं'],
 ])('"%s" gives the same result as "%s"', (variant, query) => {
   expect(findIds(variant)).toEqual(findIds(query));
+});
+
+test.each([
+  ['b', 'battery-charge'],
+  ['o', 'oil-pressure'],
+  ['ट', 'tyre-pressure'],
+  ['ke', 'key-not-detected'],
+  ['se', 'seat-belt'],
+])('the unfinished word "%s" finds %s by its name', (query, expectedId) => {
+  expect(findIds(query).slice(0, 4)).toContain(expectedId);
+});
+
+test('a letter that starts no name is matched against keywords', () => {
+  expect(findIds('x')).toContain('diff-lock');
 });
 
 test('a whole keyword lists only icons that contain it', () => {
@@ -104,7 +120,7 @@ test.each(['asdfgh', 'zzzz qqqq', 'biryani recipe', '.*', '__proto__', '😀'])(
   },
 );
 
-test.each(['', '   ', 'warning light'])('"%s" is not a search', (query) => {
+test.each(['', '   ', 'warning light', 'i20'])('"%s" is not a search', (query) => {
   expect(findIds(query)).toBeNull();
 });
 

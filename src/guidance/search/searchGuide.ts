@@ -74,21 +74,11 @@ function compareUrgency(first: SearchMatch, second: SearchMatch): number {
     : Number('severity' in first) - Number('severity' in second);
 }
 
-/** Returns the matches for `text`, best first, or null when it holds only stop words or nothing. */
-export function searchGuide(
+function searchByWords(
   index: SearchIndex,
   { icons, emergencies }: VehicleGuide,
-  text: string,
-): SearchMatch[] | null {
-  const query = index.analyzer.parseQuery(text);
-  if (query.isEmpty) {
-    return null;
-  }
-  index.indexDocumentsUntil(Infinity);
-  if (query.words.length === 0) {
-    return searchByAppearance(index, icons, query);
-  }
-
+  query: ParsedQuery,
+): SearchMatch[] {
   const ids = new Set([...icons.map(({ lampId }) => lampId), ...emergencies.map(({ id }) => id)]);
   const documents = [...index.documents.values()].filter(({ id }) => ids.has(id));
   return matchDocuments(index, documents, query)
@@ -104,4 +94,19 @@ export function searchGuide(
         b.score - a.score || b.stateScore - a.stateScore || compareUrgency(a.match, b.match),
     )
     .map(({ match }) => match);
+}
+
+/** Returns the matches for `text`, best first, or null when it has nothing to search for. */
+export function searchGuide(
+  index: SearchIndex,
+  guide: VehicleGuide,
+  text: string,
+): SearchMatch[] | null {
+  const query = index.analyzer.parseQuery(text);
+  index.indexDocumentsUntil(Infinity);
+  const matches =
+    query.words.length > 0 || query.prefix !== null
+      ? searchByWords(index, guide, query)
+      : searchByAppearance(index, guide.icons, query);
+  return query.isEmpty && matches.length === 0 ? null : matches;
 }
