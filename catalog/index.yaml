@@ -1,4 +1,4 @@
-version: 1
+version: 2
 
 stopStep:
   en: Pull over safely and switch off the engine
