@@ -4,55 +4,13 @@ import path from 'node:path';
 
 import type { LicenseList } from '../../src/types/license';
 import { collapseWhitespace } from '../../src/utils/text';
+import shippedPackages from './shippedPackages.json';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 const OUTPUT_FILE = path.join(PROJECT_DIRECTORY, 'assets/generated/licenses.json');
 
-/** Tools that Expo's CLI installs. None of their code is in a bundle. */
-const BUILD_TOOL_PREFIXES = [
-  '@expo/xcpretty',
-  '@istanbuljs',
-  '@jridgewell',
-  '@sinclair/typebox',
-  '@sinonjs',
-  '@testing-library',
-  '@xmldom',
-  'argparse',
-  'babel-',
-  'baseline-browser-mapping',
-  'big-integer',
-  'caniuse-lite',
-  'chrome-launcher',
-  'chromium-edge-launcher',
-  'detect-libc',
-  'esprima',
-  'exponential-backoff',
-  'fb-dotslash',
-  'fb-watchman',
-  'glob',
-  'human-signals',
-  'istanbul-',
-  'jest-',
-  'js-yaml',
-  'lightningcss',
-  'lru-cache',
-  'makeerror',
-  'marky',
-  'minimatch',
-  'node-forge',
-  'resolve-workspace-root',
-  'source-map',
-  'sprintf-js',
-  'stream-buffers',
-  'terser',
-  'typescript',
-  'walker',
-  'wcwidth',
-  'xcode',
-];
-
-function isBuildTool(packageName: string): boolean {
-  return BUILD_TOOL_PREFIXES.some((prefix) => packageName.startsWith(prefix));
+function removeVersion(packageId: string): string {
+  return packageId.replace(/@[^@/]+$/, '');
 }
 
 /** Quotation marks are unified, because many paragraphs differ in nothing else. */
@@ -70,13 +28,15 @@ async function buildLicenses(): Promise<void> {
   const licenses = allLicenses
     .map((license) => ({
       ...license,
-      dependencies: license.dependencies.filter((name) => !isBuildTool(name)),
+      dependencies: license.dependencies
+        .map(removeVersion)
+        .filter((name) => shippedPackages.includes(name)),
     }))
     .filter(({ dependencies }) => dependencies.length > 0);
   const texts = licenses.map(({ content }) => splitParagraphs(content));
   const paragraphs = [...new Set(texts.flat())];
   const notices = licenses.map(({ dependencies }, index) => ({
-    packageNames: [...new Set(dependencies.map((name) => name.replace(/@[^@/]+$/, '')))],
+    packageNames: [...new Set(dependencies)],
     paragraphIndexes: texts[index].map((paragraph) => paragraphs.indexOf(paragraph)),
   }));
   const licenseList: LicenseList = { paragraphs, notices };
