@@ -3,6 +3,7 @@ import { AccessibilityInfo, Platform, type View } from 'react-native';
 
 import { playHapticPulse } from '../services/haptics';
 import type { CanDrive } from '../types/guidance';
+import { scheduleAfterFrame } from '../utils/scheduling';
 
 /** Screen readers move their focus when a screen transition ends, so this must outlast one. */
 const FOCUS_DELAY_MS = 500;
@@ -13,7 +14,7 @@ export function useVerdictAlert(canDrive: CanDrive, summary: string): RefObject<
 
   useEffect(() => {
     if (canDrive === 'no') {
-      playHapticPulse();
+      return scheduleAfterFrame(playHapticPulse);
     }
   }, [canDrive]);
 

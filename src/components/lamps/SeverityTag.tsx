@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDisplay } from '../../contexts/DisplayContext';
@@ -13,7 +13,9 @@ export function getSeverityLabel(severity: Tile['severity'], strings: Strings): 
   return severity === null ? strings.grid.danger : strings.severity[severity];
 }
 
-export function SeverityTag({ severity }: Pick<Tile, 'severity'>): ReactNode {
+export const SeverityTag = memo(function SeverityTag({
+  severity,
+}: Pick<Tile, 'severity'>): ReactNode {
   const { strings } = useDisplay();
   const { background, text } = VERDICT_COLORS[getCanDrive(severity ?? 'stop')];
   return (
@@ -26,7 +28,7 @@ export function SeverityTag({ severity }: Pick<Tile, 'severity'>): ReactNode {
       {getSeverityLabel(severity, strings)}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md, overflow: 'hidden' },

@@ -1,5 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useDisplay } from '../../contexts/DisplayContext';
 import { FONT_SIZES } from '../../theme/metrics';
@@ -27,7 +27,7 @@ interface Props extends TextProps {
   isBold?: boolean;
   isSecondary?: boolean;
   color?: string;
-  align?: TextStyle['textAlign'];
+  align?: 'left' | 'center';
   headingLevel?: 1 | 2;
 }
 
@@ -46,12 +46,7 @@ export function AppText({
   const textStyle: TextStyle = {
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT_RATIOS[language],
-    fontWeight: isBold || headingLevel ? '700' : '400',
     color: color ?? (isSecondary ? palette.secondaryText : palette.text),
-    textAlign: align,
-    flexShrink: 1,
-    minWidth: 0,
-    maxWidth: '100%',
   };
   return (
     <Text
@@ -59,7 +54,21 @@ export function AppText({
       allowFontScaling={false}
       accessibilityLanguage={language}
       {...textProps}
-      style={[textStyle, style]}
+      style={[
+        styles.text,
+        isBold || headingLevel ? styles.bold : styles.regular,
+        align && styles[align],
+        textStyle,
+        style,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
+  regular: { fontWeight: '400' },
+  bold: { fontWeight: '700' },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+});

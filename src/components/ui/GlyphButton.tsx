@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDisplay } from '../../contexts/DisplayContext';
@@ -12,14 +12,14 @@ interface Props {
   onPress: () => void;
 }
 
-export function GlyphButton({ glyph, label, onPress }: Props): ReactNode {
+export const GlyphButton = memo(function GlyphButton({ glyph, label, onPress }: Props): ReactNode {
   const { palette } = useDisplay();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Glyph name={glyph} color={palette.text} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center' },

@@ -35,8 +35,6 @@ export function ScreenFrame({
 }: Props): ReactNode {
   const { palette, strings } = useDisplay();
   const insets = useSafeAreaInsets();
-  useBackOverride(onBack);
-  useDocumentMetadata(topBarProps.title);
 
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   const barStyle = [sideInsets, { backgroundColor: palette.surface, borderColor: palette.divider }];
@@ -70,13 +68,15 @@ export function ScreenFrame({
           </View>
         </MaxTextScale>
       )}
-      <ScreenTapGuard />
+      <FocusEffects title={topBarProps.title} onBack={onBack} />
     </KeyboardAvoidingView>
   );
 }
 
 /** A separate component, so that a focus change does not render the whole frame again. */
-function ScreenTapGuard(): ReactNode {
+function FocusEffects({ title, onBack }: Pick<Props, 'title' | 'onBack'>): ReactNode {
+  useBackOverride(onBack);
+  useDocumentMetadata(title);
   return useIsFocused() && <DoubleTapGuard />;
 }
 
