@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { searchGuide, type SearchMatch } from '../guidance/search/searchGuide';
 import { createSearchIndex } from '../guidance/search/searchIndex';
@@ -7,32 +7,45 @@ import { getSearchData } from '../services/catalog';
 import { memoize } from '../utils/memoize';
 import { scheduleAfterFrame } from '../utils/scheduling';
 
-/** Indexing waits for the grid to be drawn, then runs in slices shorter than a frame. */
-const INDEXING_DELAY_MS = 300;
+/** Indexing waits for the grid to be drawn, or for the focus, then runs in slices of a frame. */
+const INDEXING_DELAY_MS = 1000;
 const INDEXING_SLICE_MS = 10;
-/** Run once after indexing, so that the first keystroke does not load the search modules. */
-const WARM_UP_QUERY = 'red engn';
+/** Run after indexing, so that the first keystroke does not load the search modules. */
+const WARM_UP_QUERIES = ['e', 'red engn'];
 
 const getSearchIndex = memoize(createSearchIndex);
 
-/** Returns the matches for `query`, or null when there is nothing to search for. */
-export function useLampSearch(guide: VehicleGuide, query: string): SearchMatch[] | null {
+export interface LampSearch {
+  query: string;
+  /** Null when `query` has nothing to search for. */
+  matches: SearchMatch[] | null;
+  isFocused: boolean;
+  setQuery: (query: string) => void;
+  setIsFocused: (isFocused: boolean) => void;
+}
+
+/** Holds the state of a search box over the icons and emergencies of `guide`. */
+export function useLampSearch(guide: VehicleGuide): LampSearch {
+  const [query, setQuery] = useState('');
+  const [isFocused, setIsFocused] = useState(false);
+
   useEffect(() => {
     function indexSlice(): void {
       const index = getSearchIndex(getSearchData());
       const isComplete = index.indexDocumentsUntil(Date.now() + INDEXING_SLICE_MS);
       if (isComplete) {
-        searchGuide(index, guide, WARM_UP_QUERY);
+        WARM_UP_QUERIES.forEach((warmUpQuery) => searchGuide(index, guide, warmUpQuery));
       } else {
         cancelSlice = scheduleAfterFrame(indexSlice);
       }
     }
-    let cancelSlice = scheduleAfterFrame(indexSlice, INDEXING_DELAY_MS);
+    let cancelSlice = scheduleAfterFrame(indexSlice, isFocused ? 0 : INDEXING_DELAY_MS);
     return () => cancelSlice();
-  }, [guide]);
+  }, [guide, isFocused]);
 
-  return useMemo(
+  const matches = useMemo(
     () => (query === '' ? null : searchGuide(getSearchIndex(getSearchData()), guide, query)),
     [guide, query],
   );
+  return { query, matches, isFocused, setQuery, setIsFocused };
 }

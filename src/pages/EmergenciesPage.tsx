@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { VehicleGuard, type GuideProps } from '../components/cars/VehicleGuard';
 import { LampSymbol } from '../components/lamps/LampSymbol';
-import { createTile, openTile } from '../components/lamps/tile';
+import { getTile, openTile } from '../components/lamps/tile';
 import { EmergencyCallButton } from '../components/nearby/EmergencyCallButton';
 import { EmergencyScreen } from '../components/nearby/EmergencyScreen';
 import { ListRow } from '../components/ui/ListRow';
@@ -18,10 +18,10 @@ function Emergencies({ guide: { emergencies, vehicle } }: GuideProps): ReactNode
           <ListRow
             key={emergency.id}
             testID={`emergency-${emergency.id}`}
-            leading={<LampSymbol symbol={createTile(emergency)} size={64} />}
+            leading={<LampSymbol symbol={getTile(emergency)} size={64} />}
             title={emergency.name}
             subtitle={emergency.summary}
-            onPress={() => openTile(createTile(emergency), vehicle)}
+            onPress={() => openTile(getTile(emergency), vehicle)}
           />
         ))}
       </View>

@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 
 import {
   getTileIds,
@@ -31,6 +32,25 @@ test('matches hidden by a chip can be shown', async () => {
   await typeText('Search warning lights', 'genie lamp');
   await pressButton('Show the matches');
   expect(getTileIds()).toContain('oil-pressure');
+});
+
+test('an empty search has no clear button', async () => {
+  await renderApp('/lights?fuel=petrol');
+  expect(screen.queryByRole('button', { name: 'Clear search' })).toBeNull();
+});
+
+test('the clear button restores the grid', async () => {
+  await renderApp('/lights?fuel=petrol');
+  await typeText('Search warning lights', 'seat belt');
+  await pressButton('Clear search');
+  expect(getTileIds()[0]).toBe('oil-pressure');
+});
+
+test('focusing the search scrolls the grid to the top', async () => {
+  await renderApp('/lights?fuel=petrol');
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+  fireEvent(screen.getByTestId('search'), 'focus');
+  expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });
 
 test('a search with no results offers the full grid', async () => {

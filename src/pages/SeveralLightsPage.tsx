@@ -5,7 +5,7 @@ import { VehicleGuard, type GuideProps } from '../components/cars/VehicleGuard';
 import { LampGrid } from '../components/lamps/LampGrid';
 import { LampSearchField } from '../components/lamps/LampSearchField';
 import { NoLampResults } from '../components/lamps/NoLampResults';
-import { createTile, isEmergencyTile, openTile, type Tile } from '../components/lamps/tile';
+import { getTile, isEmergencyTile, openTile, type Tile } from '../components/lamps/tile';
 import { ActionButton } from '../components/ui/ActionButton';
 import { Notice } from '../components/ui/Notice';
 import { ScreenFrame } from '../components/ui/ScreenFrame';
@@ -15,10 +15,10 @@ import { getVehicleHref } from '../services/navigation';
 
 function SeveralLights({ guide }: GuideProps): ReactNode {
   const { several } = useDisplay().strings;
-  const [query, setQuery] = useState('');
   const [litIconIds, setLitIconIds] = useState<string[]>([]);
-  const matches = useLampSearch(guide, query);
-  const tiles = useMemo(() => (matches ?? guide.icons).map(createTile), [matches, guide]);
+  const search = useLampSearch(guide);
+  const { matches } = search;
+  const tiles = useMemo(() => (matches ?? guide.icons).map(getTile), [matches, guide]);
 
   const handleTilePress = useCallback(
     (tile: Tile) => {
@@ -49,15 +49,15 @@ function SeveralLights({ guide }: GuideProps): ReactNode {
         )
       }
     >
-      <LampSearchField testID="several-search" query={query} onChange={setQuery} />
+      <LampSearchField testID="several-search" search={search} />
       <LampGrid
         tiles={tiles}
         isRanked={matches !== null}
-        filterKey={query}
+        isSearchFocused={search.isFocused}
         checkedIds={litIconIds}
         onTilePress={handleTilePress}
         header={<Notice>{several.selfTest}</Notice>}
-        emptyState={<NoLampResults onShowAll={() => setQuery('')} />}
+        emptyState={<NoLampResults onShowAll={() => search.setQuery('')} />}
       />
     </ScreenFrame>
   );

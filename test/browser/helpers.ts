@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 export const NEXON = 'model=tata-nexon&fuel=petrol';
 export const BENGALURU = { latitude: 12.971234, longitude: 77.594321 };
 
@@ -17,6 +19,15 @@ export function getTileIds(page) {
   return page
     .getByTestId(/^tile-/)
     .evaluateAll((tiles) => tiles.map((tile) => tile.dataset.testid.replace('tile-', '')));
+}
+
+/** Scrolls the icon grid down from its top until `tile` exists. */
+export async function scrollUntilMounted(page, tile) {
+  await page.getByTestId('tile-oil-pressure').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 300);
+    expect(await tile.count()).toBe(1);
+  }).toPass({ intervals: [200] });
 }
 
 export async function pickModel(page, modelId) {

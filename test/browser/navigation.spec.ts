@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createNumberedCars } from '../storedData';
-import { getButton, NEXON, openWithStorage, pickModel } from './helpers';
+import { getButton, NEXON, openWithStorage, pickModel, scrollUntilMounted } from './helpers';
 
 test('coming back from a detail keeps the search', async ({ page }) => {
   await page.goto(`/lights?${NEXON}`);
@@ -14,11 +14,7 @@ test('coming back from a detail keeps the search', async ({ page }) => {
 test('coming back from a detail keeps the scroll position', async ({ page }) => {
   await page.goto(`/lights?${NEXON}`);
   const tile = page.getByTestId('tile-high-beam');
-  await page.getByTestId('tile-oil-pressure').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 300);
-    expect(await tile.count()).toBe(1);
-  }).toPass({ intervals: [200] });
+  await scrollUntilMounted(page, tile);
   await tile.hover();
   const { y } = await tile.boundingBox();
   await tile.click();

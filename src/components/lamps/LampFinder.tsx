@@ -13,20 +13,20 @@ import { LampGrid } from './LampGrid';
 import { LampSearchField } from './LampSearchField';
 import { HiddenLampResults, NoLampResults } from './NoLampResults';
 import { SeverityChips } from './SeverityChips';
-import { createTile, isEmergencyTile, openTile, type Tile } from './tile';
+import { getTile, isEmergencyTile, openTile, type Tile } from './tile';
 
 /** The search box, severity chips and tiles of the Icon Grid. */
 export const LampFinder = memo(function LampFinder({ guide }: GuideProps): ReactNode {
   const { fuel, grid } = useDisplay().strings;
-  const [query, setQuery] = useState('');
   const [severity, setSeverity] = useState<Severity | null>(null);
-  const matches = useLampSearch(guide, query);
+  const search = useLampSearch(guide);
+  const { matches } = search;
   const { vehicle } = guide;
 
   const tiles = useMemo(
     () =>
       (matches ?? guide.icons)
-        .map(createTile)
+        .map(getTile)
         .filter((tile) => severity === null || isEmergencyTile(tile) || tile.severity === severity),
     [matches, guide, severity],
   );
@@ -34,17 +34,17 @@ export const LampFinder = memo(function LampFinder({ guide }: GuideProps): React
   const handleTilePress = useCallback((tile: Tile) => openTile(tile, vehicle), [vehicle]);
 
   function clearFilters(): void {
-    setQuery('');
+    search.setQuery('');
     setSeverity(null);
   }
 
   return (
     <>
-      <LampSearchField testID="search" query={query} onChange={setQuery} />
+      <LampSearchField testID="search" search={search} />
       <LampGrid
         tiles={tiles}
         isRanked={matches !== null}
-        filterKey={`${severity} ${query}`}
+        isSearchFocused={search.isFocused}
         onTilePress={handleTilePress}
         emptyState={
           matches?.length ? (
@@ -59,9 +59,9 @@ export const LampFinder = memo(function LampFinder({ guide }: GuideProps): React
               <SeverityChips selectedSeverity={severity} onSelect={setSeverity} />
             </DeferredMount>
             <GridShortcuts vehicle={vehicle} />
-            {matches !== null && tiles.length > 0 && (
-              <StatusText message={grid.matchCount(tiles.length)} />
-            )}
+            <StatusText
+              message={matches && tiles.length > 0 ? grid.matchCount(tiles.length) : null}
+            />
             {matches === null && guide.manual === null && (
               <AppText size="caption" isSecondary>
                 {grid.commonIcons(fuel[vehicle.fuelType])}

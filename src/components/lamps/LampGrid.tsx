@@ -10,13 +10,13 @@ import { SeverityHeading } from './SeverityHeading';
 import { isEmergencyTile, type Tile } from './tile';
 
 /** The rows that fit a small phone. Search results share the screen with the keyboard. */
-const INITIAL_ROW_COUNTS = { grouped: 4, ranked: 2 };
+const INITIAL_ROW_COUNTS = { grouped: 4, ranked: 1 };
 
 interface Props {
   tiles: Tile[];
   /** Keeps the order of `tiles` and tags each with its severity, in place of the three groups. */
   isRanked: boolean;
-  filterKey: string;
+  isSearchFocused: boolean;
   onTilePress: (tile: Tile) => void;
   /** When defined, icon tiles are checkboxes. */
   checkedIds?: string[];
@@ -35,7 +35,7 @@ function getRowType(row: GridRow): string {
 export function LampGrid({
   tiles,
   isRanked,
-  filterKey,
+  isSearchFocused,
   onTilePress,
   checkedIds,
   header,
@@ -73,9 +73,10 @@ export function LampGrid({
   return (
     <LongList
       data={rows}
-      filterKey={filterKey}
+      // A keystroke that leaves the tiles as they are does not reset the list.
+      filterKey={tiles.map(({ id }) => id).join()}
+      isFilterChangeExpected={isSearchFocused && !isRanked}
       initialRowCount={isRanked ? INITIAL_ROW_COUNTS.ranked : INITIAL_ROW_COUNTS.grouped}
-      // Every mounted tile adds to the cost of the first keystroke, which unmounts it.
       renderAheadScreenCount={2}
       keyExtractor={getRowKey}
       getItemType={getRowType}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { getVehicleHref } from '../../services/navigation';
 import type { Emergency, LitColor, Severity, WarningIcon } from '../../types/guidance';
 import type { Vehicle } from '../../types/vehicle';
+import { memoize } from '../../utils/memoize';
 
 /** What a tile shows for an icon or an emergency. */
 export interface Tile {
@@ -15,11 +16,10 @@ export interface Tile {
   severity: Severity | null;
 }
 
-export function createTile(entry: WarningIcon | Emergency): Tile {
-  return 'severity' in entry
-    ? entry
-    : { ...entry, litColor: 'red', condition: null, severity: null };
-}
+/** Returns the same object for the same `entry`, so that its `LampTile` does not render again. */
+export const getTile = memoize((entry: WarningIcon | Emergency): Tile =>
+  'severity' in entry ? entry : { ...entry, litColor: 'red', condition: null, severity: null },
+);
 
 export function isEmergencyTile(tile: Tile): boolean {
   return tile.severity === null;

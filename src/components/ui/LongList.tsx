@@ -2,14 +2,17 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 
 import { useIsSettled } from '../../hooks/useIsSettled';
-import { OVERDRAW_DELAY_MS, SCROLL_VIEW_PROPS, type LongListProps } from './longListProps';
+import { SCROLL_VIEW_PROPS, type LongListProps } from './longListProps';
 
 const NO_POSITION_ANCHORING = { disabled: true };
 const OVERDRAW_DISTANCE = 250;
+/** Off-screen rows are drawn only after this delay, so that they do not hold up visible ones. */
+const OVERDRAW_DELAY_MS = 100;
 
 /** A virtualized list with the screen's padding and keyboard behavior. */
 export function LongList<T>({
   filterKey = '',
+  isFilterChangeExpected = false,
   initialRowCount,
   renderAheadScreenCount,
   ...listProps
@@ -21,10 +24,16 @@ export function LongList<T>({
     listRef.current?.scrollToTop({ animated: false });
   }, [filterKey]);
 
+  useEffect(() => {
+    if (isFilterChangeExpected) {
+      listRef.current?.scrollToTop({ animated: false });
+    }
+  }, [isFilterChangeExpected]);
+
   return (
     <FlashList
       ref={listRef}
-      drawDistance={isSettled ? OVERDRAW_DISTANCE : 0}
+      drawDistance={isSettled && !isFilterChangeExpected ? OVERDRAW_DISTANCE : 0}
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       {...SCROLL_VIEW_PROPS}

@@ -1,8 +1,18 @@
-import { Fragment, startTransition, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  Fragment,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Dimensions, ScrollView } from 'react-native';
 
 import { scheduleAfterFrame } from '../../utils/scheduling';
-import { OVERDRAW_DELAY_MS, SCROLL_VIEW_PROPS, type LongListProps } from './longListProps';
+import { SCROLL_VIEW_PROPS, type LongListProps } from './longListProps';
+
+const MIN_BATCH_ROW_COUNT = 2;
 
 /**
  * Adds rows as the user scrolls and never recycles them. On the web, FlashList's recycling breaks
@@ -13,6 +23,7 @@ export function LongList<T>({
   renderItem,
   keyExtractor,
   filterKey = '',
+  isFilterChangeExpected = false,
   initialRowCount = 10,
   renderAheadScreenCount = 4,
   ListHeaderComponent,
@@ -24,19 +35,43 @@ export function LongList<T>({
   if (rendered.filterKey !== filterKey) {
     setRendered({ filterKey, rowCount: initialRowCount });
   }
-  const { rowCount } = rendered;
-  const hasMoreRows = rowCount < data.length;
+  const rows = data.slice(0, rendered.rowCount);
+  const hasMoreRows = rows.length < data.length;
   const hasScrolled = useRef(false);
 
-  function addRowsIfNeeded(): void {
+  /** Returns null on a covered screen, where the list has no height. */
+  function getVisibleElement(): HTMLElement | null {
     const element: HTMLElement | undefined = scrollRef.current?.getScrollableNode();
-    // A list on a covered screen has no height.
-    if (!hasMoreRows || !element?.scrollHeight) {
+    return element?.scrollHeight ? element : null;
+  }
+
+  function addRowsIfNeeded(): void {
+    const element = hasMoreRows && getVisibleElement();
+    if (!element) {
       return;
     }
-    const renderAheadHeight = renderAheadScreenCount * Dimensions.get('window').height;
-    if (element.scrollHeight - element.scrollTop < renderAheadHeight) {
-      startTransition(() => setRendered({ filterKey, rowCount: rowCount + initialRowCount }));
+    const requiredHeight =
+      isFilterChangeExpected && element.scrollTop === 0
+        ? element.clientHeight
+        : element.scrollTop + renderAheadScreenCount * Dimensions.get('window').height;
+    if (element.scrollHeight <= requiredHeight) {
+      const rowCount = rows.length + Math.max(initialRowCount, MIN_BATCH_ROW_COUNT);
+      startTransition(() => setRendered({ filterKey, rowCount }));
+    }
+  }
+
+  const removeRowsBelowFirstScreen = useEffectEvent(() => {
+    const element = getVisibleElement();
+    if (element) {
+      const rowCount = Math.ceil((rows.length * element.clientHeight) / element.scrollHeight);
+      setRendered({ filterKey, rowCount });
+    }
+  });
+
+  function scrollToTop(): void {
+    // `scrollTo` forces a layout, so it is skipped while the list is still at the top.
+    if (hasScrolled.current) {
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
     }
   }
 
@@ -45,16 +80,16 @@ export function LongList<T>({
     addRowsIfNeeded();
   }
 
-  useEffect(() =>
-    scheduleAfterFrame(addRowsIfNeeded, rowCount === initialRowCount ? OVERDRAW_DELAY_MS : 0),
-  );
+  useEffect(() => scheduleAfterFrame(addRowsIfNeeded));
+
+  useEffect(scrollToTop, [filterKey]);
 
   useEffect(() => {
-    // `scrollTo` forces a layout, so it is skipped while the list is still at the top.
-    if (hasScrolled.current) {
-      scrollRef.current?.scrollTo({ y: 0, animated: false });
+    if (isFilterChangeExpected) {
+      scrollToTop();
+      return scheduleAfterFrame(() => removeRowsBelowFirstScreen());
     }
-  }, [filterKey]);
+  }, [isFilterChangeExpected]);
 
   return (
     <ScrollView
@@ -62,12 +97,12 @@ export function LongList<T>({
       tabIndex={0}
       scrollEventThrottle={50}
       onScroll={handleScroll}
-      onLayout={() => scheduleAfterFrame(addRowsIfNeeded, OVERDRAW_DELAY_MS)}
+      onLayout={addRowsIfNeeded}
       {...SCROLL_VIEW_PROPS}
     >
       {ListHeaderComponent}
       {data.length === 0 && ListEmptyComponent}
-      {data.slice(0, rowCount).map((item, index) => (
+      {rows.map((item, index) => (
         <Fragment key={keyExtractor?.(item, index) ?? index}>
           {renderItem({ item, index })}
         </Fragment>

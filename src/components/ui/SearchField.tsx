@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useDisplay } from '../../contexts/DisplayContext';
@@ -14,12 +14,21 @@ interface Props {
   example?: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocusChange?: (isFocused: boolean) => void;
   testID?: string;
 }
 
-export function SearchField({ label, example, value, onChangeText, testID }: Props): ReactNode {
+export function SearchField({
+  label,
+  example,
+  value,
+  onChangeText,
+  onFocusChange,
+  testID,
+}: Props): ReactNode {
   const { palette, strings, textScale } = useDisplay();
   const fontSize = useFontSize('body', MAX_BAR_TEXT_SCALE);
+  const clearText = useCallback(() => onChangeText(''), [onChangeText]);
   return (
     <View style={styles.container}>
       <TextInput
@@ -30,6 +39,8 @@ export function SearchField({ label, example, value, onChangeText, testID }: Pro
         placeholderTextColor={palette.secondaryText}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => onFocusChange?.(true)}
+        onBlur={() => onFocusChange?.(false)}
         maxLength={MAX_INPUT_LENGTH}
         autoCapitalize="none"
         autoComplete="off"
@@ -42,18 +53,11 @@ export function SearchField({ label, example, value, onChangeText, testID }: Pro
           { fontSize, color: palette.text, backgroundColor: palette.field },
         ]}
       />
-      <View style={styles.searchGlyph}>
-        <Glyph name="search" size={20} color={palette.secondaryText} />
+      <Glyph name="search" size={20} color={palette.secondaryText} style={styles.searchGlyph} />
+      {/* Hidden rather than unmounted, so that the first keystroke does not have to mount it. */}
+      <View style={value === '' ? styles.hidden : styles.clearButton}>
+        <GlyphButton glyph="close" label={strings.common.clearText} onPress={clearText} />
       </View>
-      {value !== '' && (
-        <View style={styles.clearButton}>
-          <GlyphButton
-            glyph="close"
-            label={strings.common.clearText}
-            onPress={() => onChangeText('')}
-          />
-        </View>
-      )}
     </View>
   );
 }
@@ -64,4 +68,5 @@ const styles = StyleSheet.create({
   inputWithText: { paddingRight: MIN_TOUCH_SIZE },
   searchGlyph: { position: 'absolute', left: 12, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
+  hidden: { display: 'none' },
 });

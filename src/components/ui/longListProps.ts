@@ -2,9 +2,6 @@ import type { ReactElement } from 'react';
 
 import { SPACE } from '../../theme/metrics';
 
-/** Off-screen rows are drawn only after this delay, so that they do not hold up visible ones. */
-export const OVERDRAW_DELAY_MS = 100;
-
 export const SCROLL_VIEW_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
@@ -22,6 +19,8 @@ export interface LongListProps<T> {
   renderAheadScreenCount?: number;
   /** The list scrolls to the top whenever this value changes. */
   filterKey?: string;
+  /** Scrolls to the top and drops off-screen rows now, so that the coming change has less to do. */
+  isFilterChangeExpected?: boolean;
   ListHeaderComponent?: ReactElement;
   ListEmptyComponent?: ReactElement | null;
   ListFooterComponent?: ReactElement;
