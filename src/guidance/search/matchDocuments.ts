@@ -1,13 +1,20 @@
 import type { LitColor } from '../../types/guidance';
+import type { SearchDocument } from '../../types/search';
+import { memoize } from '../../utils/memoize';
 import type { ParsedQuery } from './analyzer';
 import { PREVALENCE_WEIGHTS, scoreDocuments, type ScoredDocument } from './scoring';
-import type { IndexedDocument, SearchIndex } from './searchIndex';
+import type { SearchIndex } from './searchIndex';
 
 /** Loose matches scoring below this share of the best score are dropped. */
 const MIN_RELATIVE_SCORE = 0.25;
 const MAX_LOOSE_MATCH_COUNT = 6;
 /** A lamp of another color is kept only if it matches this many times better. */
 const OTHER_COLOR_SCORE_RATIO = 1.5;
+
+/** Returns every name and keyword of a document, separated by "|". */
+const getPhraseText = memoize(({ names, keywords }: SearchDocument) =>
+  [...names, ...keywords].join('|'),
+);
 
 function getBestScore(matches: ScoredDocument[]): number {
   return Math.max(0, ...matches.map(({ score }) => score));
@@ -16,7 +23,7 @@ function getBestScore(matches: ScoredDocument[]): number {
 /** Returns the documents containing `words`, if they are a whole word or phrase of any of them. */
 function matchPhrase(
   index: SearchIndex,
-  documents: IndexedDocument[],
+  documents: SearchDocument[],
   words: string[],
 ): ScoredDocument[] {
   // Words hold letters and digits only, so they need no escaping. Spaces are optional, so that
@@ -24,9 +31,11 @@ function matchPhrase(
   const phrasePattern = `(?:^|[ |])(${[...words.join('')].join(' ?')})`;
   const atWordStart = new RegExp(phrasePattern);
   const asWholeWords = new RegExp(`${phrasePattern}(?:$|[ |])`);
-  const containingDocuments = documents.filter(({ text }) => atWordStart.test(text));
+  const containingDocuments = documents.filter((document) =>
+    atWordStart.test(getPhraseText(document)),
+  );
   const catalogSpelling = containingDocuments
-    .map(({ text }) => asWholeWords.exec(text)?.[1])
+    .map((document) => asWholeWords.exec(getPhraseText(document))?.[1])
     .find(Boolean);
   if (!catalogSpelling) {
     return [];
@@ -35,7 +44,7 @@ function matchPhrase(
 }
 
 /** A short prefix starts some keyword of nearly every lamp, so it is matched against names only. */
-function matchNamePrefix(documents: IndexedDocument[], prefix: string): ScoredDocument[] {
+function matchNamePrefix(documents: SearchDocument[], prefix: string): ScoredDocument[] {
   return documents
     .filter(({ names }) => names.some((name) => ` ${name}`.includes(` ${prefix}`)))
     .map((document) => ({ document, score: PREVALENCE_WEIGHTS[document.prevalenceRank] }));
@@ -43,7 +52,7 @@ function matchNamePrefix(documents: IndexedDocument[], prefix: string): ScoredDo
 
 function matchWords(
   index: SearchIndex,
-  documents: IndexedDocument[],
+  documents: SearchDocument[],
   words: string[],
 ): ScoredDocument[] {
   const matches = scoreDocuments(index, documents, words);
@@ -74,7 +83,7 @@ function selectBestMatches(matches: ScoredDocument[], colors: LitColor[]): Score
 /** Returns the documents matching `query`, in any order. */
 export function matchDocuments(
   index: SearchIndex,
-  documents: IndexedDocument[],
+  documents: SearchDocument[],
   { words, colors, prefix }: ParsedQuery,
 ): ScoredDocument[] {
   const nameMatches = prefix === null ? [] : matchNamePrefix(documents, prefix);

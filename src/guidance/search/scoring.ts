@@ -1,6 +1,7 @@
 import type { SearchResult } from 'minisearch';
 
-import type { IndexedDocument, SearchIndex } from './searchIndex';
+import type { SearchDocument } from '../../types/search';
+import type { SearchIndex } from './searchIndex';
 import { searchTerm } from './searchTerm';
 
 /** Indexed by `prevalenceRank`. */
@@ -10,7 +11,7 @@ const MIN_COMPOUND_PART_LENGTH = 4;
 const MIN_MATCHED_TERM_SHARE = 1 / 3;
 
 export interface ScoredDocument {
-  document: IndexedDocument;
+  document: SearchDocument;
   score: number;
 }
 
@@ -28,13 +29,13 @@ function getTerms({ analyzer, knownTerms }: SearchIndex, word: string): string[]
   return termLists.find((terms) => terms.every((term) => knownTerms.has(term))) ?? termLists[0];
 }
 
-/** Returns 0 to 1: how closely the document's best single phrase equals the query. */
+/** Returns 0 to 1: how closely the best single phrase of `phraseTerms` equals the query. */
 function getPhraseSimilarity(
-  document: IndexedDocument,
+  phraseTerms: string[][],
   termResults: SearchResult[],
   termCount: number,
 ): number {
-  const similarities = document.phraseTerms.map((phrase) => {
+  const similarities = phraseTerms.map((phrase) => {
     const matchCount = termResults.filter(({ terms }) =>
       terms.some((term) => phrase.includes(term)),
     ).length;
@@ -46,9 +47,10 @@ function getPhraseSimilarity(
 /** Returns those of `documents` that match `words`, each with its score. */
 export function scoreDocuments(
   index: SearchIndex,
-  documents: IndexedDocument[],
+  documents: SearchDocument[],
   words: string[],
 ): ScoredDocument[] {
+  index.indexDocumentsUntil(Infinity);
   const terms = [...new Set(words.flatMap((word) => getTerms(index, word)))];
   const resultsById = new Map<string, SearchResult[]>();
   terms.forEach((term, termIndex) => {
@@ -64,7 +66,8 @@ export function scoreDocuments(
       return [];
     }
     const relevance = termResults.reduce((sum, { score }) => sum + score, 0);
-    const phraseWeight = 1 + getPhraseSimilarity(document, termResults, terms.length);
+    const phraseWeight =
+      1 + getPhraseSimilarity(index.getPhraseTerms(document), termResults, terms.length);
     const prevalenceWeight = PREVALENCE_WEIGHTS[document.prevalenceRank];
     return {
       document,

@@ -65,6 +65,22 @@ test('a letter that starts no name is matched against keywords', () => {
   expect(findIds('x')).toContain('diff-lock');
 });
 
+test.each(['b', 'red', 'brake', 'chek engin'])(
+  '"%s" gives the same result before indexing has run',
+  (query) => {
+    const guide = createGuide(null, 'petrol');
+    const emptyIndex = createSearchIndex(getSearchData());
+    index.indexDocumentsUntil(Infinity);
+    expect(searchGuide(emptyIndex, guide, query)).toEqual(searchGuide(index, guide, query));
+  },
+);
+
+test('one letter does not wait for indexing', () => {
+  const emptyIndex = createSearchIndex(getSearchData());
+  searchGuide(emptyIndex, createGuide(null, 'petrol'), 'b');
+  expect(emptyIndex.miniSearch.documentCount).toBe(0);
+});
+
 test('a whole keyword lists only icons that contain it', () => {
   const containsKeyword = findIds('brake').map((id) => getSearchableText(id).includes('brake'));
   expect(new Set(containsKeyword)).toEqual(new Set([true]));

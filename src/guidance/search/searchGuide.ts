@@ -103,7 +103,6 @@ export function searchGuide(
   text: string,
 ): SearchMatch[] | null {
   const query = index.analyzer.parseQuery(text);
-  index.indexDocumentsUntil(Infinity);
   const matches =
     query.words.length > 0 || query.prefix !== null
       ? searchByWords(index, guide, query)

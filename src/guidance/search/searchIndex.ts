@@ -1,6 +1,7 @@
 import MiniSearch from 'minisearch';
 
 import type { SearchData, SearchDocument } from '../../types/search';
+import { memoize } from '../../utils/memoize';
 import { createAnalyzer, type Analyzer } from './analyzer';
 import { stemWord } from './words';
 
@@ -10,20 +11,16 @@ const PREANALYZED_TEXT = {
   processTerm: (term: string): string => term,
 };
 
-export interface IndexedDocument extends SearchDocument {
-  /** Every name and keyword, separated by "|". */
-  text: string;
-  /** The terms of each name and keyword. */
-  phraseTerms: string[][];
-}
-
 export interface SearchIndex {
   analyzer: Analyzer;
   miniSearch: MiniSearch;
   /** Finds a synonym group's term from a prefix or misspelling of any of its words. */
   synonymSearch: MiniSearch;
   knownTerms: Set<string>;
-  documents: Map<string, IndexedDocument>;
+  /** Every document by id, indexed or not. */
+  documents: Map<string, SearchDocument>;
+  /** Returns the terms of each name and keyword of `document`. */
+  getPhraseTerms(document: SearchDocument): string[][];
   /** Indexes pending documents until the timestamp `deadlineMs`. Returns true when none is left. */
   indexDocumentsUntil(deadlineMs: number): boolean;
 }
@@ -32,7 +29,7 @@ export interface SearchIndex {
 export function createSearchIndex(data: SearchData): SearchIndex {
   const analyzer = createAnalyzer(data);
   const knownTerms = new Set<string>();
-  const documents = new Map<string, IndexedDocument>();
+  const documents = new Map(data.documents.map((document) => [document.id, document]));
   const miniSearch = new MiniSearch({
     fields: ['names', 'keywords'],
     ...PREANALYZED_TEXT,
@@ -48,11 +45,13 @@ export function createSearchIndex(data: SearchData): SearchIndex {
     })),
   );
 
+  const getPhraseTerms = memoize(({ names, keywords }: SearchDocument) =>
+    [...names, ...keywords].map((phrase) => phrase.split(' ').map(analyzer.getTerm)),
+  );
+
   function indexDocument(document: SearchDocument): void {
-    const { id, names, keywords } = document;
-    const phrases = [...names, ...keywords];
-    const phraseTerms = phrases.map((phrase) => phrase.split(' ').map(analyzer.getTerm));
-    documents.set(id, { ...document, text: phrases.join('|'), phraseTerms });
+    const { id, names } = document;
+    const phraseTerms = getPhraseTerms(document);
     const terms = phraseTerms.flat();
     terms.forEach((term) => knownTerms.add(term));
     miniSearch.add({
@@ -63,11 +62,19 @@ export function createSearchIndex(data: SearchData): SearchIndex {
   }
 
   function indexDocumentsUntil(deadlineMs: number): boolean {
-    while (documents.size < data.documents.length && Date.now() < deadlineMs) {
-      indexDocument(data.documents[documents.size]);
+    while (miniSearch.documentCount < data.documents.length && Date.now() < deadlineMs) {
+      indexDocument(data.documents[miniSearch.documentCount]);
     }
-    return documents.size === data.documents.length;
+    return miniSearch.documentCount === data.documents.length;
   }
 
-  return { analyzer, miniSearch, synonymSearch, knownTerms, documents, indexDocumentsUntil };
+  return {
+    analyzer,
+    miniSearch,
+    synonymSearch,
+    knownTerms,
+    documents,
+    getPhraseTerms,
+    indexDocumentsUntil,
+  };
 }
