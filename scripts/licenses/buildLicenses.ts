@@ -39,6 +39,7 @@ async function buildLicenses(): Promise<void> {
     packageNames: [...new Set(dependencies)],
     paragraphIndexes: texts[index].map((paragraph) => paragraphs.indexOf(paragraph)),
   }));
+  notices.sort((a, b) => a.packageNames[0].localeCompare(b.packageNames[0]));
   const licenseList: LicenseList = { paragraphs, notices };
   mkdirSync(path.dirname(OUTPUT_FILE), { recursive: true });
   writeFileSync(OUTPUT_FILE, JSON.stringify(licenseList));
