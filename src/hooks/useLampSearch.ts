@@ -7,7 +7,7 @@ import { getSearchData } from '../services/catalog';
 import { memoize } from '../utils/memoize';
 import { scheduleAfterFrame } from '../utils/scheduling';
 
-/** Indexing waits for the grid to be drawn, or for the focus, then runs in slices of a frame. */
+/** Indexing waits for the grid to be drawn, or for the focus, then runs in short slices. */
 const INDEXING_DELAY_MS = 1000;
 const INDEXING_SLICE_MS = 10;
 /** Run after indexing, so that the first keystroke does not load the search modules. */

@@ -11,6 +11,7 @@ import {
   renderApp,
 } from '../../test/renderApp';
 import { createStoredCars, createStoredSettings } from '../../test/storedData';
+import { getStrings } from '../i18n/languages';
 
 const OIL_URL = '/lights/oil-pressure?model=tata-nexon&fuel=petrol';
 
@@ -139,4 +140,11 @@ test.each([
   await renderApp(url);
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(screen.queryByTestId('verdict')).toBeNull();
+});
+
+test('a detail opened by a tap gets its later steps and the disclaimer', async () => {
+  await renderApp('/lights?fuel=petrol');
+  await pressTestId('tile-oil-pressure');
+  expect(screen.getAllByTestId(/^step-/)).toHaveLength(6);
+  expect(screen.getByText(getStrings('en').detail.disclaimer)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDisplay } from '../../contexts/DisplayContext';
+import { useIsJustOpenedByPress } from '../../hooks/useIsJustOpenedByPress';
 import { formatVehicle, formatWarning } from '../../i18n/formatters';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { Warning } from '../../types/guidance';
@@ -16,6 +17,19 @@ interface Props {
   vehicle: Vehicle;
   warning: Warning;
   children: ReactNode;
+}
+
+/** Appears with the later steps, so that they do not push it down. */
+function Disclaimer(): ReactNode {
+  const { strings } = useDisplay();
+  const isJustOpened = useIsJustOpenedByPress();
+  return (
+    !isJustOpened && (
+      <AppText size="caption" isSecondary>
+        {strings.detail.disclaimer}
+      </AppText>
+    )
+  );
 }
 
 /** The frame of a screen that gives a verdict: speech, sharing, the disclaimer and the help bar. */
@@ -39,9 +53,7 @@ export function WarningScreen({ title, vehicle, warning, children }: Props): Rea
       }
     >
       {children}
-      <AppText size="caption" isSecondary>
-        {strings.detail.disclaimer}
-      </AppText>
+      <Disclaimer />
     </ScreenFrame>
   );
 }

@@ -8,9 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { recordPress } from '../../hooks/useIsJustOpenedByPress';
 import { useLinkProps } from '../../hooks/useLinkProps';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
-import { recordPress } from './DoubleTapGuard';
 
 /** A control either runs a callback or opens an external URL. */
 export type PressTarget =
