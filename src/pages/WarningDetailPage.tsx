@@ -38,8 +38,12 @@ function WarningDetail({ guide }: GuideProps): ReactNode {
       </Section>
       <StepList steps={warning.steps} />
       <DeferredMount>
-        <ManualSection vehicle={guide.vehicle} warning={warning} />
-        <LookAlikes guide={guide} icon={icon} />
+        {() => (
+          <>
+            <ManualSection vehicle={guide.vehicle} warning={warning} />
+            <LookAlikes guide={guide} icon={icon} />
+          </>
+        )}
       </DeferredMount>
     </WarningScreen>
   );

@@ -56,7 +56,7 @@ export const LampFinder = memo(function LampFinder({ guide }: GuideProps): React
         header={
           <>
             <DeferredMount reservedHeight={MIN_TOUCH_SIZE}>
-              <SeverityChips selectedSeverity={severity} onSelect={setSeverity} />
+              {() => <SeverityChips selectedSeverity={severity} onSelect={setSeverity} />}
             </DeferredMount>
             <GridShortcuts vehicle={vehicle} />
             <StatusText

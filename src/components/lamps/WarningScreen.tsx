@@ -41,13 +41,13 @@ export function WarningScreen({ title, vehicle, warning, children }: Props): Rea
       subtitle={formatVehicle(vehicle, strings)}
       actions={
         <DeferredMount>
-          <AnswerActions vehicle={vehicle} answer={formatWarning(warning, strings)} />
+          {() => <AnswerActions vehicle={vehicle} answer={formatWarning(warning, strings)} />}
         </DeferredMount>
       }
       footer={
         warning.canDrive !== 'yes' && (
           <DeferredMount reservedHeight={MIN_TOUCH_SIZE}>
-            <HelpBar vehicle={vehicle} />
+            {() => <HelpBar vehicle={vehicle} />}
           </DeferredMount>
         )
       }
