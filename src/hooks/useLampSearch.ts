@@ -10,10 +10,18 @@ import { scheduleAfterFrame } from '../utils/scheduling';
 /** Indexing waits for the grid to be drawn, or for the focus, then runs in short slices. */
 const INDEXING_DELAY_MS = 1000;
 const INDEXING_SLICE_MS = 10;
-/** Run after indexing, so that the first keystroke does not load the search modules. */
 const WARM_UP_QUERIES = ['e', 'red engn'];
 
 const getSearchIndex = memoize(createSearchIndex);
+
+function findMatches(guide: VehicleGuide, query: string): SearchMatch[] | null {
+  return query === '' ? null : searchGuide(getSearchIndex(getSearchData()), guide, query);
+}
+
+/** Runs once for a guide, so that the first keystroke does not load the search modules. */
+const warmUpSearch = memoize((guide: VehicleGuide) =>
+  WARM_UP_QUERIES.map((query) => findMatches(guide, query)),
+);
 
 export interface LampSearch {
   query: string;
@@ -34,7 +42,7 @@ export function useLampSearch(guide: VehicleGuide): LampSearch {
       const index = getSearchIndex(getSearchData());
       const isComplete = index.indexDocumentsUntil(Date.now() + INDEXING_SLICE_MS);
       if (isComplete) {
-        WARM_UP_QUERIES.forEach((warmUpQuery) => searchGuide(index, guide, warmUpQuery));
+        warmUpSearch(guide);
       } else {
         cancelSlice = scheduleAfterFrame(indexSlice);
       }
@@ -43,9 +51,6 @@ export function useLampSearch(guide: VehicleGuide): LampSearch {
     return () => cancelSlice();
   }, [guide, isFocused]);
 
-  const matches = useMemo(
-    () => (query === '' ? null : searchGuide(getSearchIndex(getSearchData()), guide, query)),
-    [guide, query],
-  );
+  const matches = useMemo(() => findMatches(guide, query), [guide, query]);
   return { query, matches, isFocused, setQuery, setIsFocused };
 }
