@@ -16,6 +16,9 @@ const getPhraseText = memoize(({ names, keywords }: SearchDocument) =>
   [...names, ...keywords].join('|'),
 );
 
+/** Returns every name of a document, with a space before each word. */
+const getNameText = memoize(({ names }: SearchDocument) => ` ${names.join(' ')}`);
+
 function getBestScore(matches: ScoredDocument[]): number {
   return Math.max(0, ...matches.map(({ score }) => score));
 }
@@ -45,8 +48,9 @@ function matchPhrase(
 
 /** A short prefix starts some keyword of nearly every lamp, so it is matched against names only. */
 function matchNamePrefix(documents: SearchDocument[], prefix: string): ScoredDocument[] {
+  const wordStart = ` ${prefix}`;
   return documents
-    .filter(({ names }) => names.some((name) => ` ${name}`.includes(` ${prefix}`)))
+    .filter((document) => getNameText(document).includes(wordStart))
     .map((document) => ({ document, score: PREVALENCE_WEIGHTS[document.prevalenceRank] }));
 }
 

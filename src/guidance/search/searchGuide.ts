@@ -1,4 +1,5 @@
 import type { Emergency, WarningIcon } from '../../types/guidance';
+import { memoize } from '../../utils/memoize';
 import { compareSeverity } from '../severity';
 import type { VehicleGuide } from '../vehicleGuide';
 import type { ParsedQuery } from './analyzer';
@@ -74,13 +75,15 @@ function compareUrgency(first: SearchMatch, second: SearchMatch): number {
     : Number('severity' in first) - Number('severity' in second);
 }
 
-function searchByWords(
-  index: SearchIndex,
-  { icons, emergencies }: VehicleGuide,
-  query: ParsedQuery,
-): SearchMatch[] {
-  const ids = new Set([...icons.map(({ lampId }) => lampId), ...emergencies.map(({ id }) => id)]);
-  const documents = [...index.documents.values()].filter(({ id }) => ids.has(id));
+const getDocumentIds = memoize(
+  ({ icons, emergencies }: VehicleGuide) =>
+    new Set([...icons.map(({ lampId }) => lampId), ...emergencies.map(({ id }) => id)]),
+);
+
+function searchByWords(index: SearchIndex, guide: VehicleGuide, query: ParsedQuery): SearchMatch[] {
+  const { icons, emergencies } = guide;
+  const documentIds = getDocumentIds(guide);
+  const documents = [...index.documents.values()].filter(({ id }) => documentIds.has(id));
   return matchDocuments(index, documents, query)
     .flatMap(({ document, score }): RankedMatch[] => {
       const emergency = emergencies.find(({ id }) => id === document.id);
