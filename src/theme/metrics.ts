@@ -10,6 +10,8 @@ export const FONT_SIZES = {
   title: 22,
 } as const;
 
+export type FontSizeName = keyof typeof FONT_SIZES;
+
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 840;
 

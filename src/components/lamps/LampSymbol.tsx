@@ -30,7 +30,7 @@ export function LampSymbol({ symbol, size, badge, style }: Props): ReactNode {
         size={Math.round(size * ARTWORK_SIZE_RATIO)}
       />
       {hasBadge && (
-        <AppText size="caption" align="center" color={TILE_COLORS.badgeText} style={styles.badge}>
+        <AppText size="caption" align="center" style={styles.badge}>
           {badge}
         </AppText>
       )}
@@ -49,5 +49,10 @@ const styles = StyleSheet.create({
     backgroundColor: TILE_COLORS.background,
   },
   withBadge: { justifyContent: 'space-between', paddingTop: 3 },
-  badge: { alignSelf: 'stretch', paddingBottom: 1, backgroundColor: TILE_COLORS.badge },
+  badge: {
+    alignSelf: 'stretch',
+    paddingBottom: 1,
+    color: TILE_COLORS.badgeText,
+    backgroundColor: TILE_COLORS.badge,
+  },
 });

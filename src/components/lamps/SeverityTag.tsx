@@ -17,13 +17,11 @@ export const SeverityTag = memo(function SeverityTag({
   severity,
 }: Pick<Tile, 'severity'>): ReactNode {
   const { strings } = useDisplay();
-  const { background, text } = VERDICT_COLORS[getCanDrive(severity ?? 'stop')];
   return (
     <AppText
       size="caption"
       isBold
-      color={text}
-      style={[styles.tag, { backgroundColor: background }]}
+      style={[styles.tag, verdictStyles[getCanDrive(severity ?? 'stop')]]}
     >
       {getSeverityLabel(severity, strings)}
     </AppText>
@@ -32,4 +30,13 @@ export const SeverityTag = memo(function SeverityTag({
 
 const styles = StyleSheet.create({
   tag: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md, overflow: 'hidden' },
+});
+
+const verdictStyles = StyleSheet.create({
+  no: { color: VERDICT_COLORS.no.text, backgroundColor: VERDICT_COLORS.no.background },
+  limited: {
+    color: VERDICT_COLORS.limited.text,
+    backgroundColor: VERDICT_COLORS.limited.background,
+  },
+  yes: { color: VERDICT_COLORS.yes.text, backgroundColor: VERDICT_COLORS.yes.background },
 });

@@ -1,25 +1,23 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useDisplay } from '../../contexts/DisplayContext';
-import { FONT_SIZES } from '../../theme/metrics';
-
-/** Devanagari needs more room above and below the line for vowel signs. */
-const LINE_HEIGHT_RATIOS = { en: 1.35, hi: 1.5 };
+import { FONT_SIZES, type FontSizeName } from '../../theme/metrics';
+import { getTextColorStyles, getTextSizeStyles } from '../../theme/textStyles';
 
 /** The largest text scale allowed in a subtree. Fixed bars set it to leave room for content. */
 export const MaxTextScale = createContext(Infinity);
 
-type FontSizeName = keyof typeof FONT_SIZES;
+function useTextScale(): number {
+  return Math.min(useDisplay().textScale, useContext(MaxTextScale));
+}
 
 /**
  * Returns a size that includes the system's font scale, so use it with `allowFontScaling={false}`.
  * Android 14 scales `fontSize` and `lineHeight` by different factors, which clips Devanagari.
  */
 export function useFontSize(size: FontSizeName, maxScale = Infinity): number {
-  const { textScale } = useDisplay();
-  const scale = Math.min(textScale, maxScale, useContext(MaxTextScale));
-  return FONT_SIZES[size] * scale;
+  return FONT_SIZES[size] * Math.min(useTextScale(), maxScale);
 }
 
 interface Props extends TextProps {
@@ -42,12 +40,8 @@ export function AppText({
   ...textProps
 }: Props): ReactNode {
   const { palette, language } = useDisplay();
-  const fontSize = useFontSize(size);
-  const textStyle: TextStyle = {
-    fontSize,
-    lineHeight: fontSize * LINE_HEIGHT_RATIOS[language],
-    color: color ?? (isSecondary ? palette.secondaryText : palette.text),
-  };
+  const sizeStyles = getTextSizeStyles(useTextScale(), language);
+  const colorStyles = getTextColorStyles(palette);
   return (
     <Text
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
@@ -58,7 +52,9 @@ export function AppText({
         styles.text,
         isBold || headingLevel ? styles.bold : styles.regular,
         align && styles[align],
-        textStyle,
+        sizeStyles[size],
+        isSecondary ? colorStyles.secondary : colorStyles.primary,
+        color !== undefined && { color },
         style,
       ]}
     />
