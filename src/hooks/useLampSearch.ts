@@ -10,7 +10,8 @@ import { scheduleAfterFrame } from '../utils/scheduling';
 /** Indexing waits for the grid to be drawn, or for the focus, then runs in short slices. */
 const INDEXING_DELAY_MS = 1000;
 const INDEXING_SLICE_MS = 10;
-const WARM_UP_QUERIES = ['e', 'red engn'];
+/** One for each matching strategy (prefix, phrase, typo), and one in Devanagari. */
+const WARM_UP_QUERIES = ['e', 'oil', 'red engn', 'इंजन'];
 
 const getSearchIndex = memoize(createSearchIndex);
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 
 import {
@@ -32,6 +32,23 @@ test('matches hidden by a chip can be shown', async () => {
   await typeText('Search warning lights', 'genie lamp');
   await pressButton('Show the matches');
   expect(getTileIds()).toContain('oil-pressure');
+});
+
+test('the focused search box suggests a Hindi query', async () => {
+  await renderApp('/lights?fuel=petrol');
+  fireEvent(screen.getByTestId('search'), 'focus');
+  expect(screen.getByPlaceholderText(/इंजन/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['oil-pressure', 'Stop', '#b91c1c'],
+  ['check-engine', 'Caution', '#fbbf24'],
+  ['high-beam', 'Info', '#047857'],
+])('the search result %s has a %s tag on %s', async (iconId, label, backgroundColor) => {
+  await renderApp('/lights?fuel=petrol');
+  await typeText('Search warning lights', iconId);
+  const tile = within(screen.getByTestId(`tile-${iconId}`));
+  expect(tile.getByText(label)).toHaveStyle({ backgroundColor });
 });
 
 test('an empty search has no clear button', async () => {

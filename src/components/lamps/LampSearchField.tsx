@@ -10,12 +10,13 @@ interface Props {
 }
 
 export function LampSearchField({ search, testID }: Props): ReactNode {
-  const { strings } = useDisplay();
+  const { grid } = useDisplay().strings;
   return (
     <SearchField
       testID={testID}
-      label={strings.grid.searchLabel}
-      example={strings.grid.searchPlaceholder}
+      label={grid.searchLabel}
+      // Drawing its Hindi example loads the Devanagari font before the first keystroke needs it.
+      example={search.isFocused ? grid.focusedSearchPlaceholder : grid.searchPlaceholder}
       value={search.query}
       onChangeText={search.setQuery}
       onFocusChange={search.setIsFocused}

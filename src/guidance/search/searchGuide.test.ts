@@ -37,6 +37,16 @@ test.each([
 });
 
 test.each([
+  ['red battery', 'battery-charge'],
+  ['लाल बैटरी', 'battery-charge'],
+  ['engine', 'check-engine'],
+  ['इंजन', 'check-engine'],
+  ['chabi', 'key-not-detected'],
+])('the placeholder example "%s" has %s in the first four', (query, expectedId) => {
+  expect(findIds(query).slice(0, 4)).toContain(expectedId);
+});
+
+test.each([
   ['  CHECK   Engine!! ', 'check engine'],
   ['check engine light aa raha hai', 'check engine'],
   ['creta check engine on the meter', 'check engine'],

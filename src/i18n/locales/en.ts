@@ -86,6 +86,7 @@ export const en = {
     anotherCar: 'Look up another car',
     searchLabel: 'Search warning lights',
     searchPlaceholder: 'Describe it: “red battery”, “(!)”',
+    focusedSearchPlaceholder: '“red battery”, “इंजन”, “chabi”',
     all: 'All',
     commonIcons: (fuel: string): string =>
       `No model-specific icons yet — showing common icons for ${fuel.toLowerCase()}`,

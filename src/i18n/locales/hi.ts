@@ -85,6 +85,7 @@ export const hi: Strings = {
     anotherCar: 'दूसरी गाड़ी देखें',
     searchLabel: 'बत्ती खोजें',
     searchPlaceholder: 'कैसी दिखती है: “लाल बैटरी”, “(!)”',
+    focusedSearchPlaceholder: '“लाल बैटरी”, “engine”, “chabi”',
     all: 'सभी',
     commonIcons: (fuel) => `इस मॉडल की अपनी बत्तियाँ अभी नहीं हैं — ${fuel} की आम बत्तियाँ दिखा रहे हैं`,
     matchCount: (count) => (count === 1 ? '1 नतीजा' : `${count} नतीजे, सबसे मिलता-जुलता पहले`),
