@@ -6,7 +6,6 @@ import type { NearbyResult } from '../../services/nearbyPlaces';
 import type { Coordinates } from '../../types/place';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
-import { StatusText } from '../ui/StatusText';
 import { PlaceCard } from './PlaceCard';
 import { PlaceMap } from './PlaceMap';
 import { PlacePlot } from './PlacePlot';
@@ -33,7 +32,7 @@ export function PlaceResults({ result, position, requestedRadiusKm, isOffline }:
       : nearby.widened(requestedRadiusKm, radiusKm);
   return (
     <>
-      <StatusText message={`${radiusText} ${nearby.distanceOrigin[places[0].distanceOrigin]}`} />
+      <Notice isAlert>{`${radiusText} ${nearby.distanceOrigin[places[0].distanceOrigin]}`}</Notice>
       <MapComponent places={places} position={position} />
       {places.map((place, index) => (
         <PlaceCard key={place.id} place={place} markerNumber={index + 1} />
