@@ -60,10 +60,10 @@ export const TILE_COLORS = {
   badgeText: '#ffffff',
 } as const;
 
-export const VERDICT_COLORS: Record<CanDrive, { background: string; text: string }> = {
-  no: { background: '#b91c1c', text: '#ffffff' },
-  limited: { background: '#fbbf24', text: '#1a1b2e' },
-  yes: { background: '#047857', text: '#ffffff' },
+export const VERDICT_COLORS: Record<CanDrive, { backgroundColor: string; color: string }> = {
+  no: { backgroundColor: '#b91c1c', color: '#ffffff' },
+  limited: { backgroundColor: '#fbbf24', color: '#1a1b2e' },
+  yes: { backgroundColor: '#047857', color: '#ffffff' },
 };
 
 export const SEVERITY_COLORS: Record<Severity, string> = {

@@ -32,11 +32,4 @@ const styles = StyleSheet.create({
   tag: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md, overflow: 'hidden' },
 });
 
-const verdictStyles = StyleSheet.create({
-  no: { color: VERDICT_COLORS.no.text, backgroundColor: VERDICT_COLORS.no.background },
-  limited: {
-    color: VERDICT_COLORS.limited.text,
-    backgroundColor: VERDICT_COLORS.limited.background,
-  },
-  yes: { color: VERDICT_COLORS.yes.text, backgroundColor: VERDICT_COLORS.yes.background },
-});
+const verdictStyles = StyleSheet.create(VERDICT_COLORS);

@@ -24,7 +24,7 @@ interface Props {
 
 export function VerdictBanner({ canDrive, summary, title }: Props): ReactNode {
   const { strings, isStackedLayout } = useDisplay();
-  const { background, text } = VERDICT_COLORS[canDrive];
+  const { backgroundColor, color } = VERDICT_COLORS[canDrive];
   const headline = title ?? strings.verdict[canDrive];
   const bannerRef = useVerdictAlert(canDrive, summary);
   return (
@@ -33,14 +33,14 @@ export function VerdictBanner({ canDrive, summary, title }: Props): ReactNode {
       testID="verdict"
       accessible
       role="alert"
-      style={[styles.banner, !isStackedLayout && styles.row, { backgroundColor: background }]}
+      style={[styles.banner, !isStackedLayout && styles.row, { backgroundColor }]}
     >
-      <Glyph name={VERDICT_GLYPHS[canDrive]} size={32} color={text} />
+      <Glyph name={VERDICT_GLYPHS[canDrive]} size={32} color={color} />
       <View style={styles.text}>
-        <AppText size={canDrive === 'limited' ? 'heading' : 'title'} isBold color={text}>
+        <AppText size={canDrive === 'limited' ? 'heading' : 'title'} isBold color={color}>
           {headline}
         </AppText>
-        <AppText size="small" isBold color={text}>
+        <AppText size="small" isBold color={color}>
           {summary}
         </AppText>
       </View>
