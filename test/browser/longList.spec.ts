@@ -63,6 +63,8 @@ test('a grid that was covered after its first frame adds its rows on return', as
   });
   await page.goto(`/lights?${NEXON}`);
   await page.getByTestId('manual').waitFor();
+  // The router pushes the history entry after it renders the screen.
+  await page.waitForURL(/oil-pressure/);
   await page.goBack();
   await expect(page.getByTestId('tile-check-engine')).toBeAttached();
 });
